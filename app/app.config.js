@@ -1,0 +1,54 @@
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#14553A';
+const BUNDLE_IDENTIFIER = 'org.steadycpr.app';
+const MOTION_PERMISSION = 'Steady CPR uses the motion sensor to count chest compressions in “Phone on chest” mode.';
+const LOCATION_PERMISSION = 'Steady CPR uses your rough location to show the local emergency numbers. It never leaves this phone.';
+
+module.exports = {
+  name: 'Steady CPR',
+  slug: 'steady-cpr',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/icon.png',
+  ios: {
+    bundleIdentifier: BUNDLE_IDENTIFIER,
+    supportsTablet: true,
+    infoPlist: { UIBackgroundModes: ['audio'], NSLocationDefaultAccuracyReduced: true },
+  },
+  android: {
+    package: BUNDLE_IDENTIFIER,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive-foreground.png',
+      monochromeImage: './assets/icons/adaptive-monochrome.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Without this permission, Android 12 and later deliver accelerometer samples at about 5 Hz.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_PERMISSION,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: MOTION_PERMISSION,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-sensors', { motionPermission: MOTION_PERMISSION }],
+    ['expo-splash-screen', { image: './assets/icons/splash.png', imageWidth: 160, backgroundColor: BRAND_COLOR }],
+    ['./plugins/withAsyncStorageSize', { sizeMb: 512 }],
+  ],
+};
