@@ -1,0 +1,34 @@
+import { createTransport } from 'nodemailer';
+import { ApiError } from '../http/ApiError.js';
+import { CODE_LIFETIME_MINUTES } from './codeStore.js';
+
+/** Shorter than the app's 10 s request timeout. */
+const SMTP_TIMEOUT_MS = 7000;
+
+const formatMessageText = (code) =>
+  [
+    `Your Steady CPR sign-in code is ${code}.`,
+    `Enter it in the app within ${CODE_LIFETIME_MINUTES} minutes. It works once.`,
+    'If you did not ask for this code, you can ignore this email.',
+  ].join('\n\n');
+
+export const createMailer = ({ smtpUrl, from }) => {
+  const transport = createTransport({
+    url: smtpUrl,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+
+  /** Throws `mail_unavailable` unless the SMTP server accepts the message. */
+  const sendSignInCode = async ({ email, code }) => {
+    try {
+      await transport.sendMail({ from, to: email, subject: `${code} is your Steady CPR sign-in code`, text: formatMessageText(code) });
+    } catch (error) {
+      throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', { cause: error });
+    }
+  };
+
+  return { sendSignInCode, close: () => transport.close() };
+};

@@ -1,0 +1,19 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { Client } from 'pg';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATION_LOCK_ID = 1;
+
+/** Applies pending migrations. Concurrent callers wait for an advisory lock, which is released with the connection. */
+export const migrateDatabase = async (databaseUrl) => {
+  const client = new Client({ connectionString: databaseUrl });
+  await client.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  } finally {
+    await client.end();
+  }
+};

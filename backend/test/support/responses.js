@@ -1,0 +1,18 @@
+import assert from 'node:assert/strict';
+
+/** Asserts the status and the error body of `response`. Omit `field` to assert that the error names none. */
+export const assertError = (response, { status, code, field }) => {
+  const { error } = response.body;
+  assert.deepEqual({ status: response.status, code: error?.code, field: error?.field }, { status, code, field });
+};
+
+/** Calls `sendRequest(index)` `requestCount` times without waiting in between, and returns the responses. */
+export const sendConcurrently = (requestCount, sendRequest) =>
+  Promise.all(Array.from({ length: requestCount }, (_, index) => sendRequest(index)));
+
+/** Returns the number of `responses` with each status, such as `{ 200: 1, 400: 4 }`. */
+export const countStatuses = (responses) => {
+  const counts = {};
+  for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+};
