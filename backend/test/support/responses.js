@@ -16,3 +16,6 @@ export const countStatuses = (responses) => {
   for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
   return counts;
 };
+
+/** Sends `request` now and returns a promise of its response. On its own, supertest sends a request only when it is awaited. */
+export const startRequest = (request) => Promise.resolve(request);
