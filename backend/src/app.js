@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './account/router.js';
@@ -19,7 +18,7 @@ export const createApp = ({ config, db, logger, mailer }) => {
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.disable('etag');
 
-  app.use(createRequestLogger(logger), helmet(), compression());
+  app.use(createRequestLogger(logger), helmet());
   // Without this header, a phone's HTTP cache would keep tokens and notes on disk.
   app.use((request, response, next) => {
     response.set('Cache-Control', 'no-store');

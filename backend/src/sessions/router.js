@@ -1,3 +1,4 @@
+import compression from 'compression';
 import { Router } from 'express';
 import { createJsonParser } from '../http/jsonParser.js';
 import { createFieldError, parseInput } from '../http/validation.js';
@@ -18,7 +19,7 @@ export const createSessionsRouter = ({ db, requireToken }) => {
     response.json(await sessionWriter.saveSession(response.locals.userId, session));
   });
 
-  router.get('/sessions', requireToken, async (request, response) => {
+  router.get('/sessions', requireToken, compression(), async (request, response) => {
     const { since } = parseInput(pageQuerySchema, request.query);
     response.json(await readSessionPage(db, { userId: response.locals.userId, since: new Date(since) }));
   });

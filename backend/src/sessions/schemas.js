@@ -46,29 +46,29 @@ const checkEventSessionIds = (session, context) => {
   if (index !== -1) context.addIssue({ code: 'custom', path: ['events', index, 'sessionId'], message: `must equal id ${session.id}` });
 };
 
-export const sessionSchema = z
-  .object({
-    id: z.guid(),
-    startedAt: timeSchema,
-    endedAt: timeSchema.nullable(),
-    ageGroup: z.enum(['adult', 'child', 'infant']),
-    rescuers: z.literal([1, 2]),
-    isPractice: z.boolean(),
-    inputMode: z.enum(['tap', 'sensor', 'metronome']),
-    durationSec: countSchema,
-    totalCompressions: countSchema,
-    estimatedCompressions: countSchema.default(0),
-    cyclesCompleted: countSchema,
-    avgRate: z.number().min(0).nullable(),
-    inTargetPct: z.number().min(0).max(100).nullable(),
-    shocks: countSchema,
-    note: noteSchema,
-    status: z.enum(['active', 'paused', 'ended', 'saved']),
-    updatedAt: updatedAtSchema,
-    deleted: z.boolean(),
-    events: eventsSchema,
-  })
-  .superRefine(checkEventSessionIds);
+const sessionFieldsSchema = z.object({
+  id: z.guid(),
+  startedAt: timeSchema,
+  endedAt: timeSchema.nullable(),
+  ageGroup: z.enum(['adult', 'child', 'infant']),
+  rescuers: z.literal([1, 2]),
+  isPractice: z.boolean(),
+  inputMode: z.enum(['tap', 'sensor', 'metronome']),
+  durationSec: countSchema,
+  totalCompressions: countSchema,
+  estimatedCompressions: countSchema.default(0),
+  cyclesCompleted: countSchema,
+  avgRate: z.number().min(0).nullable(),
+  inTargetPct: z.number().min(0).max(100).nullable(),
+  shocks: countSchema,
+  note: noteSchema,
+  status: z.enum(['active', 'paused', 'ended', 'saved']),
+  updatedAt: updatedAtSchema,
+  deleted: z.boolean(),
+  events: eventsSchema,
+});
+
+export const sessionSchema = z.compile(sessionFieldsSchema.superRefine(checkEventSessionIds), { strict: true });
 
 export const pageQuerySchema = z.object({
   since: z.preprocess((since) => since || MIN_TIME, boundedTimeSchema),
