@@ -6,7 +6,7 @@ import { createLogger } from '../src/logger.js';
 const config = parseConfig(process.env);
 const logger = createLogger({ level: config.LOG_LEVEL });
 const backend = createBackend({ config, logger });
-const httpServer = await startHttpServer(backend.app, { port: config.PORT });
+const httpServer = await startHttpServer(backend.app, { port: config.PORT, host: config.LISTEN_HOST });
 
 const signal = await new Promise((resolve) => {
   process.on('SIGINT', resolve).on('SIGTERM', resolve);

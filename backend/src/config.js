@@ -11,6 +11,7 @@ const configSchema = databaseConfigSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   AUTH_SECRET: z.string().min(MIN_AUTH_SECRET_LENGTH, `must have at least ${MIN_AUTH_SECRET_LENGTH} characters`),
+  LISTEN_HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(MAX_PORT).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   AUTH_REQUESTS_PER_IP: z.coerce.number().int().min(1).default(100),

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, describe, it } from 'node:test';
 import { connectDatabase } from '../src/db/connection.js';
 import { createLogger } from '../src/logger.js';
-import { purgeExpiredRows } from '../src/purge.js';
+import { purgeExpiredRows, schedulePurge } from '../src/purge.js';
 import { startTestApi } from './support/testApi.js';
 
 const CASES = [
@@ -50,4 +50,18 @@ describe('purgeExpiredRows', () => {
       assert.equal(await hasRows(), false);
     });
   }
+});
+
+describe('schedulePurge', () => {
+  it('starts a purge every 10 minutes, also after a failure', (testContext) => {
+    testContext.mock.timers.enable({ apis: ['setInterval'] });
+    const deleteRows = testContext.mock.fn(() => {
+      throw new Error('Connection refused');
+    });
+    schedulePurge({ db: { delete: deleteRows }, logger: createLogger({ level: 'silent' }) });
+
+    testContext.mock.timers.tick(20 * 60 * 1000);
+
+    assert.equal(deleteRows.mock.callCount(), 2);
+  });
 });

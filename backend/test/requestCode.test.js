@@ -3,6 +3,7 @@ import { createHmac } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
 import { createUniqueEmail } from './support/fixtures.js';
 import { assertError } from './support/responses.js';
+import { startSmtpServer } from './support/smtpServer.js';
 import { startTestApi } from './support/testApi.js';
 
 describe('POST /auth/request-code', () => {
@@ -65,6 +66,14 @@ describe('POST /auth/request-code', () => {
     api.smtpServer.rejectedRecipients.add('rejected@example.com');
 
     assertError(await api.requestCode('rejected@example.com'), { status: 503, code: 'mail_unavailable' });
+  });
+
+  it('responds 503 if the SMTP server is unreachable', async () => {
+    const smtpServer = await startSmtpServer();
+    const instance = await api.startInstance({ SMTP_URL: smtpServer.url });
+    await smtpServer.stop();
+
+    assertError(await instance.requestCode(createUniqueEmail()), { status: 503, code: 'mail_unavailable' });
   });
 
   it('keeps the previous code valid after an SMTP failure', async () => {

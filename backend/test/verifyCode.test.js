@@ -62,6 +62,13 @@ describe('POST /auth/verify', () => {
     assertError(await api.verifyCode({ email: createUniqueEmail(), code }), INVALID_CODE);
   });
 
+  it('rejects a code that a newer one has replaced', async () => {
+    const replacedCredentials = await api.obtainCredentials();
+    await api.requestCode(replacedCredentials.email).expect(204);
+
+    assertError(await api.verifyCode(replacedCredentials), INVALID_CODE);
+  });
+
   it('rejects a used code', async () => {
     const { email, code } = await api.signIn();
 

@@ -11,7 +11,7 @@ import { startSmtpCatcher } from './smtpCatcher.js';
 
 export { createTemporaryDatabase } from './database.js';
 
-export const DEV_ENVIRONMENT = {
+const DEV_ENVIRONMENT = {
   MAIL_FROM: 'Steady CPR <no-reply@example.com>',
   // A new secret for each process resets the sign-in rate limits. Tokens do not depend on it.
   AUTH_SECRET: randomBytes(32).toString('hex'),

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 /** Valid configuration, apart from the URLs of the two servers. */
-export const BASE_ENVIRONMENT = { MAIL_FROM: 'Steady CPR <no-reply@example.com>', AUTH_SECRET: 'test-secret-with-at-least-32-characters' };
+export const BASE_ENVIRONMENT = {
+  MAIL_FROM: 'Steady CPR <no-reply@example.com>',
+  AUTH_SECRET: 'test-secret-with-at-least-32-characters',
+  LISTEN_HOST: '127.0.0.1',
+};
 
 export const createUniqueEmail = () => `${randomUUID()}@example.com`;
 
