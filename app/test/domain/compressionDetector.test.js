@@ -77,6 +77,12 @@ describe('createCompressionDetector', () => {
       expect(countCompressions(generate30Compressions({ noiseG: 0.03, wobbleG: 0.08 }))).toBe(30);
     });
 
+    it('counts an impact at the start of sampling once and misses no compression after it', () => {
+      const impact = [{ timestampMs: 0, x: 0, y: 0, z: 8 }];
+
+      expect(countCompressions(concatenateTraces([impact, generate30Compressions({ depthCm: 4 })]))).toBe(31);
+    });
+
     it('counts a compression that is held at full depth once', () => {
       expect(countCompressions(generate30Compressions({ strokeShape: 'held', ratePerMinute: 60 }))).toBe(30);
     });
@@ -91,6 +97,15 @@ describe('createCompressionDetector', () => {
       ['hand wobble', { wobbleG: 0.04, tiltDegrees: 90 }],
     ])('counts nothing in five minutes with %s', (_condition, options) => {
       expect(countCompressions(generateRest(300000, options))).toBe(0);
+    });
+
+    it('does not count a sensor drift of 0.01 g', () => {
+      const samples = generateSteps([
+        [1, 5000],
+        [1.01, 5000],
+      ]);
+
+      expect(countCompressions(samples)).toBe(0);
     });
 
     it('does not count a knock of 1.5 g', () => {
