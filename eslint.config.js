@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 /** The directories of app/src, highest first. A layer imports only from itself and from the layers after it. */
@@ -54,5 +54,14 @@ module.exports = defineConfig([
     },
   },
   { files: ['*.js', 'app/*.config.js', 'app/plugins/**', 'backend/**', 'dev/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['dev/**'],
+    rules: {
+      // Node cannot import named exports from every CommonJS package.
+      'import/no-named-as-default-member': 'off',
+      // Playwright requires the first parameter of a fixture to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
   { files: ['app/test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ]);

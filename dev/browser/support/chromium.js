@@ -1,0 +1,6 @@
+import which from 'which';
+
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+if (!executablePath) throw new Error('chromium is not on PATH. Install it, or set CHROMIUM_PATH to a Chromium or Chrome executable.');
+
+export const LAUNCH_OPTIONS = { executablePath };
