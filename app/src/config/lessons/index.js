@@ -1,0 +1,24 @@
+import { ADULT_LESSONS } from './adult';
+import { CHILD_LESSONS } from './child';
+import { INFANT_LESSONS } from './infant';
+
+const TOPIC_TITLES = { hands: 'Hand placement', depth: 'Compression depth', breathing: 'Breathing', aed: 'Using an AED' };
+
+/** In `body.steps`, text between double asterisks is emphasised. `speech` is the transcript of the clip `audioFile`. */
+const createLesson = (ageGroup, { topic, subtitle, images, ...body }) => ({
+  id: `${ageGroup}-${topic}`,
+  ageGroup,
+  topic,
+  title: TOPIC_TITLES[topic],
+  subtitle,
+  images,
+  body,
+  speech: [`${TOPIC_TITLES[topic]}.`, ...body.steps, body.reason].join(' ').replaceAll('**', ''),
+  audioFile: `lesson-${ageGroup}-${topic}`,
+});
+
+export const LESSONS = {
+  adult: ADULT_LESSONS.map((content) => createLesson('adult', content)),
+  child: CHILD_LESSONS.map((content) => createLesson('child', content)),
+  infant: INFANT_LESSONS.map((content) => createLesson('infant', content)),
+};

@@ -1,0 +1,38 @@
+const padNumber = (value) => String(value).padStart(2, '0');
+
+/** Formats `totalSec` as m:ss, or as h:mm:ss from one hour. */
+export const formatOffset = (totalSec) => {
+  const hours = Math.floor(totalSec / 3600);
+  const minutes = Math.floor(totalSec / 60) % 60;
+  const seconds = padNumber(Math.floor(totalSec) % 60);
+  return hours > 0 ? `${hours}:${padNumber(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+};
+
+/** Formats `totalSec` as mm:ss, or as h:mm:ss from one hour. */
+export const formatDuration = (totalSec) => formatOffset(totalSec).padStart(5, '0');
+
+export const pluralize = (count, noun) => (count === 1 ? noun : `${noun}s`);
+
+export const formatCount = (count, noun) => `${count} ${pluralize(count, noun)}`;
+
+/** Formats `durationMs` in a single rounded unit, such as "14 s", "5 min" or "3 days". */
+export const formatShortDuration = (durationMs) => {
+  const seconds = Math.round(durationMs / 1000);
+  if (seconds < 120) return `${seconds} s`;
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 120) return `${minutes} min`;
+  const hours = Math.round(minutes / 60);
+  return hours < 48 ? `${hours} h` : `${Math.round(hours / 24)} days`;
+};
+
+/** Returns `formatValue(value)`, or a dash if `value` is null. */
+export const formatOptional = (value, formatValue = String) => (value === null ? '—' : formatValue(value));
+
+export const formatPercentage = (percentage) => `${Math.round(percentage)}%`;
+
+export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.codePointAt(0);
+
+export const formatFlag = (countryCode) =>
+  String.fromCodePoint(...[...countryCode].map((letter) => letter.codePointAt(0) + REGIONAL_INDICATOR_OFFSET));
