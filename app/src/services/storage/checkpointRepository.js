@@ -1,0 +1,65 @@
+import { isLiveSession } from '../../domain/session/validation';
+import { createSerialQueue } from '../../helpers/async';
+import { decodeEvents, encodeEvents } from './eventCodec';
+
+const HEAD_PREFIX = 'checkpoint:';
+
+const getChunkKey = (sessionId, chunkIndex) => `checkpoint-events:${sessionId}:${chunkIndex}`;
+
+const listChunkKeys = (sessionId, chunkCount) => Array.from({ length: chunkCount }, (_, index) => getChunkKey(sessionId, index));
+
+/**
+ * Returns the store of unsaved sessions. A checkpoint is one head, which holds the state and the open event chunk, and one value per
+ * closed chunk. A chunk is written once, before the first head that counts it, so a kill at any write leaves a consistent checkpoint.
+ */
+export const createCheckpointRepository = ({ diagnostics, storage }) => {
+  const runExclusive = createSerialQueue();
+  const unwrittenSessions = new Map();
+  const writtenChunkCounts = new Map();
+
+  const writeLatestState = async (sessionId) => {
+    if (!unwrittenSessions.has(sessionId)) return;
+    const { eventLog, ...state } = unwrittenSessions.get(sessionId);
+    unwrittenSessions.delete(sessionId);
+
+    const chunkCount = eventLog.closedChunks.length;
+    for (let index = writtenChunkCounts.get(sessionId) ?? 0; index < chunkCount; index += 1) {
+      await storage.writeValue(getChunkKey(sessionId, index), encodeEvents(eventLog.closedChunks[index]));
+      writtenChunkCounts.set(sessionId, index + 1);
+    }
+    await storage.writeValue(HEAD_PREFIX + sessionId, { state, chunkCount, openChunk: encodeEvents(eventLog.openChunk) });
+  };
+
+  /** An unreadable chunk loses only its own events, because the totals are in the head. */
+  const readCheckpoint = async (headKey) => {
+    const { state, chunkCount, openChunk } = await storage.readValue(headKey);
+    const chunks = await storage.readValues(listChunkKeys(state.id, chunkCount));
+    const eventLog = { closedChunks: chunks.map((chunk) => decodeEvents(chunk) ?? []), openChunk: decodeEvents(openChunk) ?? [] };
+    const session = { ...state, eventLog };
+    if (!isLiveSession(session)) throw new Error(`The value of ${headKey} is not a live session`);
+    writtenChunkCounts.set(session.id, chunkCount);
+    return session;
+  };
+
+  return {
+    /** Calls made while a write is in flight are coalesced into one write of the latest `session`. */
+    writeCheckpoint(session) {
+      unwrittenSessions.set(session.id, session);
+      return runExclusive(() => writeLatestState(session.id));
+    },
+
+    /** Resolves with the sessions of all readable checkpoints. */
+    listCheckpoints: () =>
+      runExclusive(async () => {
+        const headKeys = await storage.listKeys(HEAD_PREFIX);
+        const sessions = await Promise.all(headKeys.map((key) => diagnostics.runGuarded('checkpoint_corrupt', () => readCheckpoint(key))));
+        return sessions.filter(Boolean);
+      }),
+
+    removeCheckpoint: (session) =>
+      runExclusive(async () => {
+        await storage.removeValue(HEAD_PREFIX + session.id);
+        await Promise.all(listChunkKeys(session.id, session.eventLog.closedChunks.length).map(storage.removeValue));
+      }),
+  };
+};

@@ -1,0 +1,54 @@
+const SPEECH_START_TIMEOUT_MS = 1000;
+
+/** Returns the player of single voice lines. Each play function takes `{ line, rate, onEnd }` and returns its stop function. */
+export const createLinePlayer = ({ clipPlayer, diagnostics, speech }) => {
+  // False after an utterance has failed to start, so that later prompts use their clip with no delay.
+  let isSpeechAvailable = true;
+
+  const stopSpeech = () => diagnostics.runGuarded('speech_failed', speech.stop);
+
+  const playClip = ({ line, rate, onEnd }) => {
+    const onStatus = ({ hasFinished }) => {
+      if (hasFinished) onEnd();
+    };
+    diagnostics.runGuarded('voice_clip_failed', () => clipPlayer.play({ audioFile: line.audioFile, rate, onStatus }));
+    return () => diagnostics.runGuarded('voice_clip_failed', clipPlayer.stop);
+  };
+
+  const playSpeech = ({ line, rate, onEnd }) => {
+    let isCancelled = false;
+    let stopClip = null;
+
+    const cancelUtterance = () => {
+      isCancelled = true;
+      clearTimeout(startTimer);
+      stopSpeech();
+    };
+
+    const fallBackToClip = () => {
+      if (isCancelled) return;
+      cancelUtterance();
+      isSpeechAvailable = false;
+      diagnostics.reportFailure('speech_failed');
+      stopClip = playClip({ line, rate, onEnd });
+    };
+
+    const onStart = () => {
+      clearTimeout(startTimer);
+      isSpeechAvailable = true;
+      // Android cannot stop an utterance that waits for the engine, and speaks it once the engine is ready.
+      if (isCancelled) stopSpeech();
+    };
+
+    const onDone = () => {
+      if (!isCancelled) onEnd();
+    };
+
+    const startTimer = setTimeout(fallBackToClip, SPEECH_START_TIMEOUT_MS);
+    diagnostics.runGuarded('speech_failed', () => speech.speak(line.speech, { rate, onStart, onDone, onError: fallBackToClip }));
+
+    return () => (stopClip ? stopClip() : cancelUtterance());
+  };
+
+  return { playLine: ({ source, ...playback }) => (source === 'speech' && isSpeechAvailable ? playSpeech(playback) : playClip(playback)) };
+};
