@@ -1,0 +1,49 @@
+import { getOwnerChange, isOwnedBy } from '../../domain/sync';
+import { selectAllRecords } from '../historySlice';
+import { changeExistingSession, loadHistory } from '../historyThunks';
+import { updateSettings } from '../settingsSlice';
+import { clearAccount, expireAccount, selectOwner, setAccount } from './accountSlice';
+
+/** Rejects with an ApiError. */
+export const requestSignInCode =
+  (email) =>
+  (_dispatch, _getState, { backupApi }) =>
+    backupApi.requestCode(email);
+
+/** Rejects if the server refuses `code` or the token cannot be stored. */
+export const signIn =
+  ({ email, code }) =>
+  async (dispatch, _getState, { backupApi, tokenStore }) => {
+    const { token, userId } = await backupApi.verifyCode(email, code);
+    await tokenStore.writeToken(token);
+    dispatch(updateSettings({ lastBackupAt: null }));
+    dispatch(setAccount({ userId, email }));
+  };
+
+/** Also works offline. The server then keeps the token until it expires, but the phone no longer has it. */
+export const signOut =
+  () =>
+  async (dispatch, _getState, { backupApi, diagnostics, tokenStore }) => {
+    const token = await diagnostics.runGuarded('token_store_failed', tokenStore.readToken);
+    dispatch(clearAccount());
+    await diagnostics.runGuarded('sign_out_failed', () => backupApi.revokeToken(token));
+  };
+
+/** Erases the account on the server, signs out, and keeps its sessions on the phone as local only. Rejects if the server did not confirm. */
+export const deleteCloudData =
+  () =>
+  async (dispatch, getState, { backupApi, diagnostics, tokenStore }) => {
+    const owner = selectOwner(getState());
+    try {
+      await backupApi.deleteAccount(await tokenStore.readToken());
+    } catch (error) {
+      if (error.isUnauthorized) dispatch(expireAccount());
+      throw error;
+    }
+    dispatch(clearAccount());
+
+    await dispatch(loadHistory());
+    const ownedRecords = selectAllRecords(getState()).filter((record) => isOwnedBy(record, owner));
+    const removeOwner = ({ id }) => dispatch(changeExistingSession(id, (record) => getOwnerChange(record, null)));
+    await diagnostics.runGuarded('session_write_failed', () => Promise.all(ownedRecords.map(removeOwner)));
+  };

@@ -1,0 +1,57 @@
+import { getRequeueChange, getSyncStatus } from '../../domain/sync';
+import { selectAllRecords, selectHistoryStatus } from '../historySlice';
+import { changeExistingSession, loadHistory } from '../historyThunks';
+import { updateSettings } from '../settingsSlice';
+import { expireAccount, selectOwner } from './accountSlice';
+import { finishBackupRun, requestBackup, startBackupRun } from './backupSlice';
+import { downloadSessions } from './download';
+import { uploadSessions } from './upload';
+
+const syncSessions =
+  (isCancelled) =>
+  async (dispatch, getState, { tokenStore }) => {
+    const run = { owner: selectOwner(getState()), token: await tokenStore.readToken(), isCancelled };
+    if (isCancelled()) return;
+    if (run.token === null) {
+      dispatch(expireAccount());
+      return;
+    }
+
+    await dispatch(loadHistory());
+    if (selectHistoryStatus(getState()) !== 'loaded') throw new Error('The session records could not be read');
+
+    try {
+      await dispatch(uploadSessions(run));
+    } finally {
+      // A session whose upload keeps failing must not block the restore.
+      await dispatch(downloadSessions(run));
+    }
+    if (!isCancelled()) dispatch(updateSettings({ lastBackupAt: new Date().toISOString() }));
+  };
+
+/** Uploads and then downloads, until `isCancelled()` returns true. Resolves with false if the run should be retried. */
+export const runBackup =
+  (isCancelled) =>
+  async (dispatch, _getState, { diagnostics }) => {
+    dispatch(startBackupRun());
+    try {
+      await dispatch(syncSessions(isCancelled));
+      dispatch(finishBackupRun('idle'));
+      return true;
+    } catch (error) {
+      if (error.isUnauthorized && !isCancelled()) dispatch(expireAccount());
+      if (!error.isUnreachable) diagnostics.reportFailure('backup_failed');
+      dispatch(finishBackupRun(error.isUnreachable ? 'unreachable' : 'failed'));
+      return false;
+    }
+  };
+
+/** Unlike an automatic run, a manual one also retries rejected sessions. */
+export const requestManualBackup =
+  () =>
+  async (dispatch, getState, { diagnostics }) => {
+    const rejectedRecords = selectAllRecords(getState()).filter((record) => getSyncStatus(record) === 'rejected');
+    const requeueSession = ({ id }) => dispatch(changeExistingSession(id, (record) => getRequeueChange(record, Date.now())));
+    await diagnostics.runGuarded('session_write_failed', () => Promise.all(rejectedRecords.map(requeueSession)));
+    dispatch(requestBackup());
+  };

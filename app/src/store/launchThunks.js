@@ -1,0 +1,51 @@
+import { selectIsSignedIn } from './backup/accountSlice';
+import { requestBackup } from './backup/backupSlice';
+import { detectCountry, requestLocationPermission } from './countryThunks';
+import { completeLaunch, hydrateStore, selectIsHydrated, selectIsLaunchComplete, setForeground } from './lifecycleSlice';
+import { recoverSessions } from './live/recoveryThunks';
+import { updateSettings } from './settingsSlice';
+
+const prepareAudio = ({ audioSession, beatPlayer, diagnostics, speech }) => {
+  diagnostics.runGuarded('audio_session_failed', audioSession.configure);
+  diagnostics.runGuarded('metronome_failed', beatPlayer.preload);
+  diagnostics.runGuarded('speech_failed', speech.startEngine);
+};
+
+const handleLifecycleChange = (isForeground) => (dispatch) => {
+  dispatch(setForeground(isForeground));
+  if (!isForeground) return;
+  dispatch(detectCountry());
+  dispatch(requestBackup());
+};
+
+/** Loads the two small values that the first screen needs. */
+export const loadStoredState =
+  () =>
+  async (dispatch, getState, { diagnostics, locale, storage }) => {
+    if (selectIsHydrated(getState())) return;
+    const storedValues = await diagnostics.runGuarded('settings_read_failed', () => storage.readValues(['settings', 'account']));
+    const [settings, account] = storedValues ?? [];
+    dispatch(hydrateStore({ settings, account, regionCode: locale.getRegionCode() }));
+  };
+
+/** Starts the work that no screen waits for. Dispatch it after the first screen has rendered. */
+export const startBackgroundTasks = () => (dispatch, getState, services) => {
+  if (selectIsLaunchComplete(getState())) return;
+  dispatch(completeLaunch());
+
+  const { diagnostics, lifecycle, network, tokenStore } = services;
+  prepareAudio(services);
+  lifecycle.subscribe((isForeground) => dispatch(handleLifecycleChange(isForeground)));
+  network.subscribeToReconnect(() => dispatch(requestBackup()));
+
+  // The iOS keychain survives a reinstall, so a token can outlive its account record.
+  if (!selectIsSignedIn(getState())) diagnostics.runGuarded('token_store_failed', tokenStore.removeToken);
+
+  dispatch(recoverSessions());
+  dispatch(handleLifecycleChange(true));
+};
+
+export const acknowledgeDisclaimer = () => (dispatch) => {
+  dispatch(updateSettings({ isDisclaimerAcknowledged: true }));
+  dispatch(requestLocationPermission());
+};

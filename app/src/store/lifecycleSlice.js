@@ -1,0 +1,27 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const lifecycleSlice = createSlice({
+  name: 'lifecycle',
+  initialState: { isHydrated: false, isLaunchComplete: false, isForeground: true },
+  reducers: {
+    /** The payload is `{ settings, account, regionCode }`. Each slice takes its own part. */
+    hydrateStore(state) {
+      state.isHydrated = true;
+    },
+    completeLaunch(state) {
+      state.isLaunchComplete = true;
+    },
+    setForeground(state, { payload: isForeground }) {
+      state.isForeground = isForeground;
+    },
+  },
+  selectors: {
+    selectIsHydrated: (state) => state.isHydrated,
+    selectIsLaunchComplete: (state) => state.isLaunchComplete,
+    selectIsForeground: (state) => state.isForeground,
+  },
+});
+
+export const lifecycleReducer = lifecycleSlice.reducer;
+export const { hydrateStore, completeLaunch, setForeground } = lifecycleSlice.actions;
+export const { selectIsHydrated, selectIsLaunchComplete, selectIsForeground } = lifecycleSlice.selectors;

@@ -1,0 +1,27 @@
+import { shouldWriteCheckpoint } from '../../domain/session/checkpoint';
+import { setForeground } from '../lifecycleSlice';
+import { createChangeListener } from '../listenerOptions';
+import { selectIsSessionRunning, selectLiveSession } from './liveSlice';
+
+export const addCheckpointListener = (startListening, { checkpointRepository, diagnostics }) => {
+  let checkpointedSession = null;
+
+  const writeCheckpoint = (session) => {
+    checkpointedSession = session;
+    diagnostics.runGuarded('checkpoint_write_failed', () => checkpointRepository.writeCheckpoint(session));
+  };
+
+  startListening(
+    createChangeListener(selectLiveSession, (session) => {
+      if (session !== null && shouldWriteCheckpoint(checkpointedSession, session)) writeCheckpoint(session);
+    })
+  );
+
+  // The system can kill a backgrounded app without notice.
+  startListening({
+    actionCreator: setForeground,
+    effect: ({ payload: isForeground }, { getState }) => {
+      if (!isForeground && selectIsSessionRunning(getState())) writeCheckpoint(selectLiveSession(getState()));
+    },
+  });
+};

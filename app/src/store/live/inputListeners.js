@@ -1,0 +1,35 @@
+import { isAcceptingInput } from '../../domain/session/input';
+import { selectIsForeground } from '../lifecycleSlice';
+import { createTaskListener } from '../listenerOptions';
+import { liveActions, selectIsSessionRunning, selectLiveSession } from './liveSlice';
+
+const CLOCK_INTERVAL_MS = 100;
+
+const selectIsAcceptingInput = (state, source) => selectIsSessionRunning(state) && isAcceptingInput(selectLiveSession(state), source);
+
+const selectIsSensorNeeded = (state) => selectIsForeground(state) && selectIsAcceptingInput(state, 'sensor');
+
+export const addInputListeners = (startListening, { compressionSensor, diagnostics, haptics }) => {
+  startListening(
+    createTaskListener(selectIsSessionRunning, (dispatch) => {
+      const timer = setInterval(() => dispatch(liveActions.advanceClock()), CLOCK_INTERVAL_MS);
+      return () => clearInterval(timer);
+    })
+  );
+
+  startListening(
+    createTaskListener(selectIsSensorNeeded, (dispatch) => {
+      dispatch(liveActions.resetSensorIdleTime());
+      return compressionSensor.start({
+        onCompression: () => dispatch(liveActions.recordCompression('sensor')),
+        onStatus: (status) => dispatch(liveActions.setSensorStatus(status)),
+      });
+    })
+  );
+
+  // Tap mode only: in sensor mode the accelerometer would register the vibration.
+  startListening({
+    predicate: (action, state) => liveActions.recordCompression.match(action) && selectIsAcceptingInput(state, 'tap'),
+    effect: () => diagnostics.runGuarded('haptics_failed', haptics.playPulse),
+  });
+};

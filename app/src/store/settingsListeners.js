@@ -1,0 +1,37 @@
+import { PROMPTS } from '../config/prompts';
+import { createCue, CUE_PRIORITIES } from '../domain/session/cues';
+import { hydrateStore } from './lifecycleSlice';
+import { createChangeListener } from './listenerOptions';
+import { updateSettings } from './settingsSlice';
+import { showToast } from './toastSlice';
+
+const PERSISTED_SLICES = ['settings', 'account'];
+const VOICE_SAMPLE_CUE = createCue({ line: PROMPTS.voiceSample, source: 'speech', priority: CUE_PRIORITIES.steps });
+
+const selectCanSendDiagnostics = ({ settings }) => settings.isDisclaimerAcknowledged && settings.diagnosticsOn;
+
+export const addSettingsListeners = (startListening, { diagnostics, storage, voice }) => {
+  PERSISTED_SLICES.forEach((sliceName) =>
+    startListening({
+      predicate: (action, state, previousState) => state[sliceName] !== previousState[sliceName] && !hydrateStore.match(action),
+      effect: async (_action, { dispatch, getState }) => {
+        try {
+          await storage.writeValue(sliceName, getState()[sliceName]);
+        } catch {
+          diagnostics.reportFailure('settings_write_failed');
+          dispatch(showToast('Could not save your settings. Free some space on this phone.'));
+        }
+      },
+    })
+  );
+
+  startListening(createChangeListener(selectCanSendDiagnostics, diagnostics.setEnabled));
+
+  startListening({
+    predicate: (action) => updateSettings.match(action) && 'voiceRate' in action.payload,
+    effect: ({ payload }) => {
+      voice.cancelCues([VOICE_SAMPLE_CUE]);
+      voice.enqueueCue(VOICE_SAMPLE_CUE, payload.voiceRate);
+    },
+  });
+};
