@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../config/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** A row of icon, title and value. `leading` replaces the icon. `trailing` replaces the chevron of a pressable row, also if it is null. */
+const ListRow = ({ icon, leading, title, subtitle, value, trailing, onPress, ...props }) => {
+  const Container = onPress ? Touchable : View;
+  const chevron = onPress && <Icon name="chevron-right" size={20} color="textMuted" />;
+
+  return (
+    <Container accessible style={styles.row} onPress={onPress} {...props}>
+      {leading ?? <Icon name={icon} color="textMuted" />}
+      <View style={styles.body}>
+        <View style={styles.titles}>
+          <AppText variant="label">{title}</AppText>
+          {subtitle && (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {value && (
+          <AppText variant="secondary" color="textMuted" style={styles.value}>
+            {value}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </Container>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZES.button, paddingVertical: SPACING.sm },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACING.md },
+  titles: { flexShrink: 1 },
+  value: { flexShrink: 1 },
+});
+
+export default ListRow;

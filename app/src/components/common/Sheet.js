@@ -1,0 +1,65 @@
+import { useEffect, useState } from 'react';
+import { Animated, Easing, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, RADII, SPACING } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { createStylesHook } from '../../hooks/useTheme';
+import AppText from './AppText';
+
+const SLIDE_DURATION_MS = 200;
+const SLIDE_DISTANCE = 240;
+
+/** A bottom sheet for the `overlay` of a ScreenFrame. It is a plain view, because a native modal can freeze the iOS stack. */
+const Sheet = ({ title, message, headerAction, closesOnScrimPress = true, onClose, children }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(0));
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [isMotionReduced ? 0 : SLIDE_DISTANCE, 0] });
+
+  useBackButton(onClose);
+  useAnnouncement(title);
+  useEffect(() => {
+    Keyboard.dismiss();
+    Animated.timing(progress, { toValue: 1, duration: SLIDE_DURATION_MS, easing: Easing.out(Easing.cubic), useNativeDriver: true }).start();
+  }, [progress]);
+
+  return (
+    <View role="dialog" aria-modal style={[StyleSheet.absoluteFill, styles.container]} onAccessibilityEscape={onClose}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
+        <Pressable accessible={false} style={styles.scrim} onPress={closesOnScrimPress ? onClose : undefined} />
+      </Animated.View>
+      <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
+        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="figure" style={styles.title}>
+              {title}
+            </AppText>
+            {headerAction}
+          </View>
+          {message && <AppText color="textMuted">{message}</AppText>}
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  container: { justifyContent: 'flex-end' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    ...CONTENT_COLUMN,
+    maxHeight: '88%',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: SPACING.md, paddingTop: SPACING.xl },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  title: { flexShrink: 1 },
+}));
+
+export default Sheet;

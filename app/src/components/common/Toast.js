@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { CONTENT_COLUMN, SIZES } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createStylesHook } from '../../hooks/useTheme';
+import { hideToast, selectToast } from '../../store/toastSlice';
+import Notice from './Notice';
+
+const TOAST_DURATION_MS = 8000;
+
+/** A temporary notice below the header of any screen. Touches pass through it. */
+const Toast = () => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dispatch = useDispatch();
+  const toast = useSelector(selectToast);
+
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    if (toast === null) return undefined;
+    const timer = setTimeout(() => dispatch(hideToast()), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, toast]);
+
+  if (toast === null) return null;
+  return (
+    <View style={[styles.container, { top: insets.top + SIZES.button }]}>
+      <Notice tone="warning" message={toast.message} style={styles.notice} />
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) => ({
+  container: { ...CONTENT_COLUMN, position: 'absolute', pointerEvents: 'none' },
+  notice: { borderWidth: 1, borderColor: colors.warning, boxShadow: `0 6px 20px ${colors.shadow}` },
+}));
+
+export default Toast;

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { useServices } from './useServices';
+
+export const useKeepAwake = () => {
+  const { diagnostics, keepAwake } = useServices();
+
+  useEffect(() => {
+    diagnostics.runGuarded('keep_awake_failed', keepAwake.activate);
+    return () => {
+      diagnostics.runGuarded('keep_awake_failed', keepAwake.deactivate);
+    };
+  }, [diagnostics, keepAwake]);
+};

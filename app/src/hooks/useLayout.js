@@ -1,0 +1,16 @@
+import { useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from './useTheme';
+
+const MIN_REGULAR_HEIGHT = 720;
+const MIN_LARGE_FONT_SCALE = 1.3;
+
+export const useIsCompact = () => {
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return height - insets.top - insets.bottom < MIN_REGULAR_HEIGHT;
+};
+
+/** Returns true if the system's text size is too large for text to sit side by side. */
+export const useHasLargeText = () => Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext)) >= MIN_LARGE_FONT_SCALE;
