@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import App from './App';
+import { createBackupApi, isApiUrlAllowed } from './src/api/backupApi';
+import { createServices } from './src/services';
+import { createDevice } from './src/services/device';
+
+const baseUrl = process.env.EXPO_PUBLIC_API_URL;
+
+// CPR guidance never depends on the server, so a missing or insecure address disables only backup and diagnostics.
+const backupApi = isApiUrlAllowed(baseUrl, { isDevelopment: __DEV__ }) ? createBackupApi({ baseUrl }) : null;
+const services = createServices({ device: createDevice(), backupApi });
+
+registerRootComponent(() => <App services={services} />);

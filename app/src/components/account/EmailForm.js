@@ -1,0 +1,62 @@
+import { Controller, useForm } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+import { requestSignInCode } from '../../store/backup/accountThunks';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import StatusPanel from '../common/StatusPanel';
+import TextField from '../common/TextField';
+import { getErrorMessage, INVALID_EMAIL_MESSAGE } from './errorMessages';
+
+// This catches typing mistakes without a request. The server has the complete rule.
+const EMAIL_RULES = { validate: (email) => /^\S+@\S+\.\S+$/.test(email.trim()) || INVALID_EMAIL_MESSAGE };
+
+const EmailForm = ({ initialEmail, isTokenRejected, onCodeSent }) => {
+  const dispatch = useDispatch();
+  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { email: initialEmail } });
+
+  const submitForm = handleSubmit(async (values) => {
+    const email = values.email.trim().toLowerCase();
+    try {
+      await dispatch(requestSignInCode(email));
+      onCodeSent(email);
+    } catch (error) {
+      setError('email', { message: getErrorMessage(error) });
+    }
+  });
+
+  const renderField = ({ field, fieldState }) => (
+    <TextField
+      label="Email"
+      placeholder="name@example.com"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="send"
+      value={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+      onSubmitEditing={submitForm}
+    />
+  );
+
+  return (
+    <>
+      <StatusPanel
+        icon="upload-cloud"
+        title="Back up your sessions"
+        message="Sign in to keep your history safe and restore it on another phone. CPR guidance never needs an account."
+      />
+      {isTokenRejected && (
+        <Notice
+          tone="warning"
+          message="You were signed out because your sign-in expired or the account was deleted. Your sessions are still on this phone."
+        />
+      )}
+      <Controller control={control} name="email" rules={EMAIL_RULES} render={renderField} />
+      <Button label={formState.isSubmitting ? 'Sending…' : 'Email me a code'} isBusy={formState.isSubmitting} onPress={submitForm} />
+    </>
+  );
+};
+
+export default EmailForm;

@@ -1,0 +1,56 @@
+import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDispatch } from 'react-redux';
+import { isNewPress } from '../../domain/padContact';
+import { useServices } from '../../hooks/useServices';
+import { useSessionValue } from '../../hooks/useSessionValue';
+import { liveActions } from '../../store/live/liveSlice';
+
+// A tap gesture stops reporting touches when it fails, which by default is after 500 ms or on leaving the view.
+const MAX_PRESS_DURATION_MS = 3600000;
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+const createPadGesture = ({ gestureId, clock, onPress }) => {
+  let previousContactMs = -Infinity;
+  return Gesture.Tap()
+    .withTestId(gestureId)
+    .runOnJS(true)
+    .maxDuration(MAX_PRESS_DURATION_MS)
+    .shouldCancelWhenOutside(false)
+    .onTouchesDown(({ numberOfTouches, changedTouches }) => {
+      const contactMs = clock.getMonotonicMs();
+      const contact = { isOverlapping: numberOfTouches > changedTouches.length, sincePreviousContactMs: contactMs - previousContactMs };
+      previousContactMs = contactMs;
+      if (isNewPress(contact)) onPress();
+    });
+};
+
+/** Records a compression at each touch-down. Its label is constant, so the changing count never floods the screen reader. */
+const TapArea = ({ gestureId, style, children }) => {
+  const dispatch = useDispatch();
+  const { clock } = useServices();
+  const isTapMode = useSessionValue((session) => session.inputMode === 'tap');
+
+  const recordTap = useCallback(() => dispatch(liveActions.recordCompression('tap')), [dispatch]);
+  const gesture = useMemo(() => createPadGesture({ gestureId, clock, onPress: recordTap }), [clock, gestureId, recordTap]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="button"
+        aria-label="Compression pad"
+        aria-disabled={!isTapMode}
+        accessibilityHint="Counts one push"
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        style={style}
+        onAccessibilityAction={recordTap}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+};
+
+export default TapArea;

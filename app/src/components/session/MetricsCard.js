@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING, TEXT_VARIANTS } from '../../config/theme';
+import { classifyRate } from '../../domain/rate';
+import { describeEstimate, describeMetrics, NOT_MEASURED } from '../../domain/sessionDescription';
+import { useHasLargeText } from '../../hooks/useLayout';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import { PACE_STYLES } from '../live/paceStyles';
+
+/** Shows the metrics whose keys in `describeMetrics` are `metricKeys`, or all of them by default. */
+const MetricsCard = ({ record, events, metricKeys }) => {
+  const hasLargeText = useHasLargeText();
+  const metrics = describeMetrics(record, events);
+  const estimateText = describeEstimate(record);
+  const valueColors = { averageRate: PACE_STYLES[classifyRate(record.avgRate)]?.color };
+
+  const renderMetric = (key) => {
+    const { label, value } = metrics[key];
+    const valueProps =
+      value === NOT_MEASURED ? { variant: 'caption', weight: 'semiBold', style: styles.missingValue } : { variant: 'figure' };
+    return (
+      <View key={key} accessible aria-label={`${label}: ${value}`} style={hasLargeText ? styles.wideCell : styles.cell}>
+        <AppText color={valueColors[key]} numberOfLines={1} adjustsFontSizeToFit {...valueProps}>
+          {value}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {label}
+        </AppText>
+      </View>
+    );
+  };
+
+  return (
+    <Card>
+      <View style={styles.grid}>{(metricKeys ?? Object.keys(metrics)).map(renderMetric)}</View>
+      {estimateText && (
+        <AppText variant="caption" color="textMuted">
+          {estimateText}
+        </AppText>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.md },
+  cell: { width: '33.3%' },
+  wideCell: { width: '100%' },
+  missingValue: { lineHeight: TEXT_VARIANTS.figure.lineHeight },
+});
+
+export default MetricsCard;

@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import { describeSetup } from '../../domain/sessionDescription';
+import AppText from '../common/AppText';
+import Notice from '../common/Notice';
+import PracticeBadge from '../common/PracticeBadge';
+import SyncLabel from '../history/SyncLabel';
+import MetricsCard from './MetricsCard';
+import RateChart from './RateChart';
+import Timeline from './Timeline';
+
+const describeRejection = ({ code, field }) => {
+  if (code === 'events_unreadable') return 'Its timeline could not be read on this phone.';
+  if (code === 'body_too_large') return 'It is too large for the server.';
+  if (field === 'updatedAt') return 'This phone’s clock is ahead. Correct it, then tap “Back up now” in Account.';
+  if (field === 'note') return 'The server did not accept the note. Edit it to try again.';
+  return 'The server did not accept it. Update the app, then tap “Back up now” in Account.';
+};
+
+/** The read-only part of Session Detail. `events` is null if they could not be read. */
+const SessionReport = ({ record, events }) => (
+  <>
+    <View style={styles.attributes}>
+      <AppText variant="caption" weight="semiBold" color="textMuted">
+        {describeSetup(record)}
+      </AppText>
+      {record.isPractice && <PracticeBadge />}
+      <SyncLabel record={record} />
+    </View>
+    {record.rejection && <Notice tone="warning" message={`This session is not backed up. ${describeRejection(record.rejection)}`} />}
+    <MetricsCard record={record} events={events ?? []} />
+    {events === null ? (
+      <Notice tone="warning" message="The chart and timeline of this session could not be read." />
+    ) : (
+      <>
+        <RateChart events={events} />
+        <Timeline events={events} />
+      </>
+    )}
+  </>
+);
+
+const styles = StyleSheet.create({
+  attributes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
+});
+
+// Memoised, so that typing in the note does not process the events again.
+export default memo(SessionReport);

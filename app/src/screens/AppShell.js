@@ -1,0 +1,34 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import Toast from '../components/common/Toast';
+import { useLaunch } from '../hooks/useLaunch';
+import { useServices } from '../hooks/useServices';
+import { ColorSchemeContext } from '../hooks/useTheme';
+import RenderErrorScreen from './RenderErrorScreen';
+import RootNavigator from './RootNavigator';
+
+const AppShell = () => {
+  const { diagnostics } = useServices();
+  const colorScheme = useColorScheme();
+  const isReady = useLaunch();
+
+  // The native splash screen stays visible until the first view is rendered.
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ColorSchemeContext value={colorScheme}>
+          <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={() => diagnostics.reportFailure('render_failed')}>
+            <RootNavigator />
+          </ErrorBoundary>
+          <Toast />
+        </ColorSchemeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+export default AppShell;

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import CallButton from '../components/call/CallButton';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import IconTile from '../components/common/IconTile';
+import Illustration from '../components/common/Illustration';
+import Logo from '../components/common/Logo';
+import ScreenBody from '../components/common/ScreenBody';
+import ScreenFooter from '../components/common/ScreenFooter';
+import ScreenFrame from '../components/common/ScreenFrame';
+import { DISCLAIMER_POINTS } from '../config/disclaimer';
+import { SPACING } from '../config/theme';
+import { useIsCompact } from '../hooks/useLayout';
+import { acknowledgeDisclaimer } from '../store/launchThunks';
+
+const DisclaimerScreen = () => {
+  const dispatch = useDispatch();
+  const isCompact = useIsCompact();
+
+  return (
+    <ScreenFrame>
+      <ScreenBody>
+        <Illustration name="posture-adult" style={isCompact && styles.compactIllustration} />
+        <Logo isSmall />
+        <AppText role="heading" variant="title">
+          Before you start
+        </AppText>
+        {DISCLAIMER_POINTS.map(({ icon, title, text }) => (
+          <View key={title} accessible style={styles.point}>
+            <IconTile name={icon} />
+            <View style={styles.pointText}>
+              <AppText variant="label">{title}</AppText>
+              <AppText variant="secondary" color="textMuted">
+                {text}
+              </AppText>
+            </View>
+          </View>
+        ))}
+      </ScreenBody>
+      <ScreenFooter>
+        <CallButton labelPrefix="Emergency right now? Call" variant="dangerLink" size="inline" />
+        <Button label="I understand" onPress={() => dispatch(acknowledgeDisclaimer())} />
+      </ScreenFooter>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  compactIllustration: { width: 230 },
+  point: { flexDirection: 'row', gap: SPACING.md },
+  pointText: { flex: 1 },
+});
+
+export default DisclaimerScreen;

@@ -1,0 +1,68 @@
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../components/common/AppText';
+import Button from '../components/common/Button';
+import Columns from '../components/common/Columns';
+import Illustration from '../components/common/Illustration';
+import InfoCard from '../components/common/InfoCard';
+import Notice from '../components/common/Notice';
+import NumberedList from '../components/common/NumberedList';
+import ScreenBody from '../components/common/ScreenBody';
+import ScreenFooter from '../components/common/ScreenFooter';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScreenHeader from '../components/common/ScreenHeader';
+import LessonPlayer from '../components/training/LessonPlayer';
+import PractiseButton from '../components/training/PractiseButton';
+import { LESSONS } from '../config/lessons';
+import { PROTOCOLS } from '../config/protocols';
+import { SPACING } from '../config/theme';
+
+const LessonScreen = ({ navigation, route }) => {
+  const { ageGroup, lessonIndex } = route.params;
+  const lessons = LESSONS[ageGroup];
+  const { id, title, images, body, audioFile } = lessons[lessonIndex];
+  const [mainImage, ...otherImages] = images;
+  const isLastLesson = lessonIndex === lessons.length - 1;
+
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={PROTOCOLS[ageGroup].label} />
+      <ScreenBody key={id}>
+        <Illustration name={mainImage.name} label={mainImage.caption} />
+        <View style={styles.inset}>
+          <AppText variant="caption" weight="semiBold" color="textMuted">
+            Lesson {lessonIndex + 1} of {lessons.length}
+          </AppText>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+        </View>
+        <LessonPlayer audioFile={audioFile} />
+        <NumberedList items={body.steps} />
+        {body.europeanGuidance && <Notice tone="info" message={body.europeanGuidance} />}
+        {otherImages.map(({ name, caption }) => (
+          <Fragment key={name}>
+            <Illustration name={name} />
+            <AppText variant="secondary" color="textMuted" style={styles.inset}>
+              {caption}
+            </AppText>
+          </Fragment>
+        ))}
+        <InfoCard icon="heart" title="Why it matters" paragraphs={[body.reason]} />
+        <InfoCard icon="x-circle" iconColor="dangerText" title="Common mistakes" paragraphs={body.mistakes} />
+      </ScreenBody>
+      <ScreenFooter>
+        <Columns>
+          <PractiseButton variant={isLastLesson ? 'primary' : 'secondary'} />
+          {!isLastLesson && <Button label="Next lesson" onPress={() => navigation.setParams({ lessonIndex: lessonIndex + 1 })} />}
+        </Columns>
+      </ScreenFooter>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SPACING.xs },
+});
+
+export default LessonScreen;

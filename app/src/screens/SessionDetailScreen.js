@@ -1,0 +1,111 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../components/common/Button';
+import ConfirmSheet from '../components/common/ConfirmSheet';
+import IconButton from '../components/common/IconButton';
+import LoadingState from '../components/common/LoadingState';
+import ScreenBody from '../components/common/ScreenBody';
+import ScreenFooter from '../components/common/ScreenFooter';
+import ScreenFrame from '../components/common/ScreenFrame';
+import ScreenHeader from '../components/common/ScreenHeader';
+import NoteField from '../components/session/NoteField';
+import SessionReport from '../components/session/SessionReport';
+import UnsavedNoteSheet from '../components/session/UnsavedNoteSheet';
+import { PROTOCOLS } from '../config/protocols';
+import { isNoteTooLong } from '../domain/note';
+import { useServices } from '../hooks/useServices';
+import { useSessionEvents } from '../hooks/useSessionEvents';
+import { selectRecord } from '../store/historySlice';
+import { deleteSession, saveNote } from '../store/historyThunks';
+import { shareHandoverSummary } from '../store/systemThunks';
+import { showToast } from '../store/toastSlice';
+
+const SessionDetailScreen = ({ navigation, route }) => {
+  const { sessionId } = route.params;
+  const dispatch = useDispatch();
+  const { formatDateTime } = useServices().dateFormatter;
+  const record = useSelector((state) => selectRecord(state, sessionId));
+  const { isLoading, events } = useSessionEvents(sessionId);
+  const [draftNote, setDraftNote] = useState(null);
+  const [blockedAction, setBlockedAction] = useState(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  // The deletion may also come from another phone.
+  const isDeleted = record === null || record.deleted;
+  const hasUnsavedNote = !isDeleted && draftNote !== null && draftNote !== record.note;
+
+  usePreventRemove(hasUnsavedNote, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  if (isDeleted) return <ScreenFrame />;
+
+  const saveDraft = async (onSaved) => {
+    if (await dispatch(saveNote(sessionId, draftNote))) {
+      setDraftNote((latestDraft) => (latestDraft === draftNote ? null : latestDraft));
+      onSaved();
+    } else {
+      dispatch(showToast('Could not save the note. Free some space on this phone and try again.'));
+    }
+  };
+
+  const confirmDelete = async () => {
+    setIsConfirmingDelete(false);
+    if (!(await dispatch(deleteSession(sessionId)))) dispatch(showToast('Could not delete this session. Please try again.'));
+  };
+
+  const leaveScreen = () => navigation.dispatch(blockedAction);
+
+  const unsavedNoteSheet = blockedAction && hasUnsavedNote && (
+    <UnsavedNoteSheet
+      canSave={!isNoteTooLong(draftNote)}
+      onSave={() => saveDraft(leaveScreen)}
+      onDiscard={leaveScreen}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+
+  const deleteSheet = isConfirmingDelete && (
+    <ConfirmSheet
+      title="Delete this session?"
+      message={`It is removed from this phone${record.owner ? ' and from your backup' : ''}. This cannot be undone.`}
+      confirmLabel="Delete"
+      onConfirm={confirmDelete}
+      onCancel={() => setIsConfirmingDelete(false)}
+    />
+  );
+
+  const shareButton = (
+    <IconButton
+      icon="share"
+      label="Share handover summary"
+      isDisabled={isLoading}
+      onPress={() => dispatch(shareHandoverSummary(record, events ?? []))}
+    />
+  );
+
+  return (
+    <ScreenFrame overlay={unsavedNoteSheet || deleteSheet}>
+      <ScreenHeader title={`${PROTOCOLS[record.ageGroup].label} · ${formatDateTime(record.startedAt)}`} action={shareButton} />
+      {isLoading ? (
+        <LoadingState label="Loading session" />
+      ) : (
+        <ScreenBody>
+          <SessionReport record={record} events={events} />
+          <NoteField note={draftNote ?? record.note} onChange={setDraftNote} />
+          <Button label="Delete session" icon="trash-2" variant="dangerLink" onPress={() => setIsConfirmingDelete(true)} />
+        </ScreenBody>
+      )}
+      {hasUnsavedNote && (
+        <ScreenFooter>
+          <Button label="Save note" isDisabled={isNoteTooLong(draftNote)} onPress={() => saveDraft(Keyboard.dismiss)} />
+        </ScreenFooter>
+      )}
+    </ScreenFrame>
+  );
+};
+
+export default SessionDetailScreen;
