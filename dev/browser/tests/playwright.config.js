@@ -1,0 +1,1 @@
+export { BASE_CONFIG as default } from '../support/baseConfig.js';

@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import App from '../../app/App';
+import { createBackupApi } from '../../app/src/api/backupApi';
+import { createServices } from '../../app/src/services';
+import { createDevice } from '../../app/src/services/device';
+import { accelerometer } from './standIns/accelerometer';
+import { shareSheet } from './standIns/shareSheet';
+import { tokenStore } from './standIns/tokenStore';
+
+// Browser tests pass the address of their own API in the query string.
+const baseUrl = new URLSearchParams(window.location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+
+const device = createDevice();
+
+// The API accepts diagnostics only from a phone platform.
+const appInfo = { ...device.appInfo, platform: 'android' };
+
+const services = createServices({
+  device: { ...device, accelerometer, appInfo, shareSheet, tokenStore },
+  backupApi: createBackupApi({ baseUrl }),
+});
+
+// Screenshots replace single methods to reach loading and failure states.
+window.previewServices = services;
+
+registerRootComponent(() => <App services={services} />);

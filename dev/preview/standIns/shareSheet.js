@@ -1,0 +1,3 @@
+export const shareSheet = {
+  shareText: async (text) => window.alert(text),
+};

@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Steady CPR</title>
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        width: 100%;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+
+      * {
+        scrollbar-width: none;
+      }
+
+      /* A desktop window shows the app at phone size. */
+      @media (min-width: 600px) and (pointer: fine), (min-width: 600px) and (pointer: none) {
+        body {
+          align-items: center;
+          justify-content: center;
+          background: #d9e0da;
+        }
+
+        #root {
+          width: 390px;
+          max-height: 844px;
+          border-radius: 24px;
+          box-shadow: 0 16px 48px rgb(0 0 0 / 25%);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
