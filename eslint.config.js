@@ -26,6 +26,11 @@ const MISSING_IN_HERMES = [
   ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const BROWSER_GLOBALS = ['crypto', 'document', 'event', 'localStorage', 'location', 'name', 'screen', 'status'].map((name) => ({
+  name,
+  message: 'Hermes has no such global.',
+}));
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo/', 'app/android/', 'app/ios/', 'dev/output/']),
   expoConfig,
@@ -40,11 +45,11 @@ module.exports = defineConfig([
       'prefer-const': 'error',
     },
   },
+  { files: ['app/**'], rules: { 'no-restricted-globals': ['error', ...BROWSER_GLOBALS] } },
   {
     files: ['app/index.js', 'app/App.js', 'app/src/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes has no global crypto. Use expo-crypto.' }],
       'no-restricted-imports': [
         'error',
         { name: 'react-native', importNames: ['Alert', 'Modal'], message: 'Use Sheet. A native modal can freeze the iOS stack.' },

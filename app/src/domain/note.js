@@ -1,7 +1,7 @@
 export const MAX_NOTE_LENGTH = 500;
 
-// The API rejects NUL and lone surrogates. With the u flag, the range does not match a surrogate pair.
-const INVALID_CHARACTERS = /[\0\ud800-\udfff]/gu;
+// The API rejects NUL and lone surrogates.
+const INVALID_CODE_POINT = /^[\0\ud800-\udfff]$/;
 
 /** Returns the length of `note` in Unicode code points, the unit of the API's limit. */
 export const getNoteLength = (note) => [...note].length;
@@ -9,4 +9,8 @@ export const getNoteLength = (note) => [...note].length;
 export const isNoteTooLong = (note) => getNoteLength(note) > MAX_NOTE_LENGTH;
 
 /** Returns a note that the API accepts. Forms refuse to save an overlong note, so truncation affects only a recovered draft. */
-export const sanitizeNote = (note) => [...note.replace(INVALID_CHARACTERS, '')].slice(0, MAX_NOTE_LENGTH).join('');
+export const sanitizeNote = (note) =>
+  [...note]
+    .filter((codePoint) => !INVALID_CODE_POINT.test(codePoint))
+    .slice(0, MAX_NOTE_LENGTH)
+    .join('');

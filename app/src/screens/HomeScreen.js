@@ -19,8 +19,8 @@ const HomeScreen = ({ navigation }) => {
       <ScreenBody>
         <Logo />
         <DisclaimerBanner />
-        <CountryConflictNotice />
         <StartButton onPress={() => navigation.navigate('Setup')} />
+        <CountryConflictNotice />
         <CountryLine onPress={() => navigation.navigate('Country')} />
         <EmergencyNumbers />
       </ScreenBody>

@@ -49,7 +49,7 @@ const LessonScreen = ({ navigation, route }) => {
           </Fragment>
         ))}
         <InfoCard icon="heart" title="Why it matters" paragraphs={[body.reason]} />
-        <InfoCard icon="x-circle" iconColor="dangerText" title="Common mistakes" paragraphs={body.mistakes} />
+        <InfoCard icon="alert-triangle" bulletIcon="x" iconColor="dangerText" title="Common mistakes" paragraphs={body.mistakes} />
       </ScreenBody>
       <ScreenFooter>
         <Columns>

@@ -4,13 +4,11 @@ import { useDispatch } from 'react-redux';
 import AedGuide from '../components/aed/AedGuide';
 import PracticeCallSheet from '../components/call/PracticeCallSheet';
 import ScreenFrame from '../components/common/ScreenFrame';
-import ActionButtons from '../components/live/ActionButtons';
 import CompressionPad from '../components/live/CompressionPad';
 import EndSheet from '../components/live/EndSheet';
 import GuidedPanel from '../components/live/GuidedPanel';
-import InputModePicker from '../components/live/InputModePicker';
+import LiveControls from '../components/live/LiveControls';
 import LiveHeader from '../components/live/LiveHeader';
-import LiveToolbar from '../components/live/LiveToolbar';
 import ProPanel from '../components/live/ProPanel';
 import RatioSheet from '../components/live/RatioSheet';
 import SessionCounters from '../components/live/SessionCounters';
@@ -52,9 +50,7 @@ const LiveSessionScreen = () => {
             <SessionCounters />
             {isProView ? <ProPanel /> : <GuidedPanel />}
             <CompressionPad />
-            <InputModePicker />
-            <ActionButtons />
-            <LiveToolbar onEnd={requestEnd} />
+            <LiveControls onEnd={requestEnd} />
           </View>
         </ScreenFrame>
       </MaxFontScaleContext>

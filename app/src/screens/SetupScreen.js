@@ -35,7 +35,7 @@ const SetupScreen = ({ route }) => {
         <AppText role="heading" variant="heading" style={styles.heading}>
           Who needs help?
         </AppText>
-        <AgeGroupPicker value={ageGroup} onChange={setAgeGroup} />
+        <AgeGroupPicker value={ageGroup} isDense={isFromTraining} onChange={setAgeGroup} />
         <View style={[styles.heading, styles.headingRow]}>
           <AppText role="heading" variant="heading">
             Rescuers
@@ -54,7 +54,7 @@ const SetupScreen = ({ route }) => {
         )}
       </ScreenBody>
       <ScreenFooter>
-        {isPractice && <Notice tone="warning" message="Use a manikin or a cushion, never a person." />}
+        {isPractice && <Notice tone="warning" message="Manikin or cushion only, never a person." />}
         <Button
           label="Continue"
           trailingIcon="arrow-right"
@@ -67,7 +67,7 @@ const SetupScreen = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACING.xs },
+  heading: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
   headingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });
 

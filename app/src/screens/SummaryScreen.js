@@ -56,15 +56,15 @@ const SummaryScreen = ({ navigation }) => {
           {!session.isPractice && (
             <ListRow
               icon="heart"
-              title="If they breathe normally again"
-              subtitle="Recovery position and what to watch"
+              title="If they breathe normally"
+              subtitle="Recovery position and care"
               onPress={() => navigation.navigate('RecoveryPosition')}
             />
           )}
           <ListRow
             icon="share"
             title="Share handover summary"
-            subtitle="Start time, shocks and counts as text"
+            subtitle="Times, shocks and counts as text"
             onPress={() => dispatch(shareHandoverSummary(record, events))}
           />
         </RowGroup>

@@ -25,7 +25,7 @@ const AedGuide = ({ step }) => {
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       style={StyleSheet.absoluteFill}
       onAccessibilityEscape={closeGuide}
       onTouchStart={() => dispatch(liveActions.registerAedGuideTouch())}

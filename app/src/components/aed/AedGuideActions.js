@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SIZES } from '../../config/theme';
+import { SIZES, SPACING } from '../../config/theme';
 import { isStandingClear } from '../../domain/session/phase';
 import { isAnalysisDue } from '../../domain/session/rounds';
 import { useSessionValue } from '../../hooks/useSessionValue';
@@ -13,7 +13,7 @@ import MiniPad from './MiniPad';
 import StandClearButton from './StandClearButton';
 
 const describeDecision = ({ aedGuide, totals }) =>
-  aedGuide?.isShockLogged ? `Shock ${totals.shockCount} logged.` : 'No shock advised. They still need CPR.';
+  aedGuide?.isShockLogged ? `Shock ${totals.shockCount} logged.` : 'No shock. They still need CPR.';
 
 const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
   const dispatch = useDispatch();
@@ -28,7 +28,7 @@ const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
     return (
       <ScreenFooter>
         <MiniPad />
-        <Notice tone="success" message={decisionText} style={styles.notice} />
+        <Notice tone="success" message={decisionText} textVariant="label" style={styles.notice} />
         <Button label="Back to CPR" onPress={onClose} />
       </ScreenFooter>
     );
@@ -37,7 +37,11 @@ const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
   return (
     <ScreenFooter>
       {isReminderShown && <StandClearButton trailingIcon="arrow-right" />}
-      {isClearRequired ? <Notice tone="danger" message="Nobody touches the person" style={styles.notice} /> : <MiniPad />}
+      {isClearRequired ? (
+        <Notice tone="danger" message="Nobody touches the person" textVariant="label" style={styles.notice} />
+      ) : (
+        <MiniPad />
+      )}
       {stepId === 'shock' && <Button label="Shock delivered" icon="zap" variant="aed" onPress={() => recordDecision(true)} />}
       <Columns weights={[1, 2]}>
         <Button label="Back" variant="secondary" isDisabled={stepId === 'power'} onPress={() => onMoveStep(-1)} />
@@ -52,7 +56,7 @@ const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { minHeight: SIZES.button },
+  notice: { minHeight: SIZES.button, paddingHorizontal: SPACING.lg },
 });
 
 export default AedGuideActions;

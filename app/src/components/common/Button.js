@@ -36,6 +36,7 @@ const Button = ({
 
   return (
     <Touchable
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}

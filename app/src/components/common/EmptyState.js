@@ -6,7 +6,7 @@ import StatusPanel from './StatusPanel';
 /** Fills the body of a screen that has nothing to show, and offers the next step. */
 const EmptyState = ({ actionLabel, onAction, ...panelProps }) => (
   <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-    <StatusPanel {...panelProps} />
+    <StatusPanel hasHalo {...panelProps} />
     <Button label={actionLabel} style={styles.action} onPress={onAction} />
   </ScrollView>
 );

@@ -6,14 +6,14 @@ import AppText from './AppText';
 import Illustration from './Illustration';
 import Touchable from './Touchable';
 
-const IllustratedCard = ({ image, title, titleVariant = 'label', subtitle, trailing, style, ...props }) => {
+const IllustratedCard = ({ image, title, titleVariant = 'label', subtitle, trailing, isDense = false, style, ...props }) => {
   const styles = useStyles();
   const isCompact = useIsCompact();
   const hasLargeText = useHasLargeText();
 
   return (
     <Touchable style={[styles.card, style]} {...props}>
-      <Illustration name={image} size={isCompact || hasLargeText ? 60 : 80} />
+      <Illustration name={image} size={isDense || isCompact || hasLargeText ? 60 : 84} />
       <View style={styles.titles}>
         <AppText variant={titleVariant}>{title}</AppText>
         <AppText variant="secondary" color="textMuted">

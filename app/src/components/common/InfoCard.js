@@ -4,18 +4,21 @@ import AppText from './AppText';
 import Card from './Card';
 import Icon from './Icon';
 
-const InfoCard = ({ icon, iconColor = 'primary', title, paragraphs }) => (
+const InfoCard = ({ icon, iconColor = 'primary', title, paragraphs, bulletIcon }) => (
   <Card style={styles.card}>
     <View style={styles.header}>
       <Icon name={icon} size={20} color={iconColor} />
-      <AppText role="heading" variant="label" style={styles.title}>
+      <AppText role="heading" variant="label" style={styles.text}>
         {title}
       </AppText>
     </View>
     {paragraphs.map((paragraph) => (
-      <AppText key={paragraph} variant="secondary" color="textMuted">
-        {paragraph}
-      </AppText>
+      <View key={paragraph} style={styles.paragraph}>
+        {bulletIcon && <Icon name={bulletIcon} size={20} color={iconColor} />}
+        <AppText variant="secondary" color="textMuted" style={styles.text}>
+          {paragraph}
+        </AppText>
+      </View>
     ))}
   </Card>
 );
@@ -23,7 +26,8 @@ const InfoCard = ({ icon, iconColor = 'primary', title, paragraphs }) => (
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  paragraph: { flexDirection: 'row', gap: SPACING.sm },
+  text: { flex: 1 },
 });
 
 export default InfoCard;

@@ -3,7 +3,7 @@ import { SPACING } from '../../config/theme';
 import { useColors } from '../../hooks/useTheme';
 
 const LoadingState = ({ label }) => (
-  <ActivityIndicator accessible aria-label={label} size="large" color={useColors().primary} style={styles.indicator} />
+  <ActivityIndicator accessible accessibilityLabel={label} size="large" color={useColors().primary} style={styles.indicator} />
 );
 
 const styles = StyleSheet.create({

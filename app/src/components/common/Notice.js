@@ -12,7 +12,7 @@ const TONES = {
   danger: { icon: 'alert-triangle', iconColor: 'dangerText', textColor: 'dangerText', backgroundColor: 'dangerSoft' },
 };
 
-const Notice = ({ tone, message, style, children }) => {
+const Notice = ({ tone, message, textVariant = 'secondary', style, children }) => {
   const colors = useColors();
   const { icon, iconColor, textColor, backgroundColor } = TONES[tone];
   const isUrgent = tone === 'danger';
@@ -22,7 +22,7 @@ const Notice = ({ tone, message, style, children }) => {
     <View style={[styles.notice, { backgroundColor: colors[backgroundColor] }, style]}>
       <View style={styles.row}>
         <Icon name={icon} size={20} color={iconColor} />
-        <AppText variant="secondary" weight={isUrgent ? 'semiBold' : 'regular'} color={textColor} style={styles.message}>
+        <AppText variant={textVariant} weight={isUrgent ? 'semiBold' : 'regular'} color={textColor} style={styles.message}>
           {message}
         </AppText>
       </View>

@@ -27,7 +27,7 @@ const Sheet = ({ title, message, headerAction, closesOnScrimPress = true, onClos
   }, [progress]);
 
   return (
-    <View role="dialog" aria-modal style={[StyleSheet.absoluteFill, styles.container]} onAccessibilityEscape={onClose}>
+    <View role="dialog" accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]} onAccessibilityEscape={onClose}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, { opacity: progress }]}>
         <Pressable accessible={false} style={styles.scrim} onPress={closesOnScrimPress ? onClose : undefined} />
       </Animated.View>

@@ -1,22 +1,38 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme';
+import { RADII, SPACING } from '../../config/theme';
+import { useColors } from '../../hooks/useTheme';
 import AppText from './AppText';
 import IconTile from './IconTile';
 
-const StatusPanel = ({ icon, title, message, isWarning = false }) => (
-  <View style={styles.panel}>
-    <IconTile name={icon} size={72} color={isWarning ? 'warning' : 'primary'} backgroundColor={isWarning ? 'warningSoft' : 'primarySoft'} />
-    <AppText role="heading" variant="figure" isCentered style={[styles.text, styles.title]}>
-      {title}
-    </AppText>
-    <AppText color="textMuted" isCentered style={styles.text}>
-      {message}
-    </AppText>
-  </View>
-);
+const NORMAL_TONE = { color: 'primary', backgroundColor: 'primarySoft' };
+const WARNING_TONE = { color: 'warning', backgroundColor: 'warningSoft' };
+
+const StatusPanel = ({ icon, title, message, isWarning = false, hasHalo = false }) => {
+  const colors = useColors();
+  const tone = isWarning ? WARNING_TONE : NORMAL_TONE;
+
+  return (
+    <View style={styles.panel}>
+      {hasHalo ? (
+        <View style={[styles.halo, { backgroundColor: colors[tone.backgroundColor] }]}>
+          <IconTile name={icon} size={92} color={tone.color} backgroundColor="surface" isRound />
+        </View>
+      ) : (
+        <IconTile name={icon} size={72} {...tone} />
+      )}
+      <AppText role="heading" variant="figure" isCentered style={[styles.text, styles.title]}>
+        {title}
+      </AppText>
+      <AppText color="textMuted" isCentered style={styles.text}>
+        {message}
+      </AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  halo: { padding: SPACING.xl, borderRadius: RADII.pill },
   text: { alignSelf: 'stretch' },
   title: { marginTop: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const ToolbarButton = ({ icon, label, color = 'text', onPress }) => (
-  <Touchable style={styles.button} onPress={onPress}>
+  <Touchable aria-label={label} style={styles.button} onPress={onPress}>
     <Icon name={icon} color={color} />
     <AppText variant="caption" weight="semiBold" color={color} numberOfLines={1} adjustsFontSizeToFit>
       {label}

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { PROTOCOLS } from '../../config/protocols';
 import { SPACING } from '../../config/theme';
 import { getDurationSec } from '../../domain/session/lifecycle';
-import { formatDuration } from '../../helpers/format';
+import { formatDuration, pluralize } from '../../helpers/format';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
 import { archiveInterruptedSession, endInterruptedSession, resumeInterruptedSession } from '../../store/live/recoveryThunks';
@@ -40,8 +40,8 @@ const ResumeSheet = ({ session }) => {
       <Card style={styles.counts}>
         <Columns>
           <Stat label="Time" value={formatDuration(getDurationSec(session))} />
-          <Stat label="Cycles" value={session.totals.cycleCount} />
-          <Stat label="Compressions" value={session.totals.compressionCount} />
+          <Stat label={pluralize(session.totals.cycleCount, 'Cycle')} value={session.totals.cycleCount} />
+          <Stat label={pluralize(session.totals.compressionCount, 'Compression')} value={session.totals.compressionCount} />
         </Columns>
       </Card>
       <Button label="Resume" icon="play" variant="danger" onPress={() => dispatch(resumeInterruptedSession())} />

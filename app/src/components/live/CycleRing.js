@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isInBreathBreak } from '../../domain/session/phase';
+import { clamp } from '../../helpers/math';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import { selectIsAudioFailing } from '../../store/live/liveSlice';
 import AppText from '../common/AppText';
@@ -10,6 +11,7 @@ import SegmentedRing from './SegmentedRing';
 
 const INITIAL_SIZE = 180;
 const MAX_SIZE = 440;
+const PULSE_SCALE = 1.05;
 const INPUT_CAPTIONS = { tap: 'Tap for each push', sensor: 'Sensing pushes', metronome: 'Counting the beat' };
 
 const getCaption = (session) => {
@@ -26,13 +28,16 @@ const CycleRing = ({ color }) => {
   const isAudioFailing = useSelector(selectIsAudioFailing);
   const caption = isAudioFailing ? 'No sound.\nFollow the ring.' : sessionCaption;
   const countSize = size * (caption ? 0.33 : 0.37);
+  const captionSize = clamp(size * 0.07, 12, 20);
+  const captionStyle = { fontSize: captionSize, lineHeight: captionSize * 1.25 };
 
-  const handleLayout = ({ nativeEvent: { layout } }) => setSize(Math.min(layout.width, layout.height, MAX_SIZE) || INITIAL_SIZE);
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setSize(Math.min(layout.width, layout.height, MAX_SIZE) / PULSE_SCALE || INITIAL_SIZE);
 
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
-        <BeatPulse peakScale={1.06}>
+        <BeatPulse peakScale={PULSE_SCALE}>
           <SegmentedRing size={size} segmentCount={target} filledCount={count} color={color} />
         </BeatPulse>
       </View>
@@ -44,7 +49,14 @@ const CycleRing = ({ color }) => {
           </AppText>
         </AppText>
         {caption && (
-          <AppText variant="caption" weight="semiBold" color={isAudioFailing ? 'warning' : 'textMuted'} isCentered allowFontScaling={false}>
+          <AppText
+            variant="caption"
+            weight="semiBold"
+            color={isAudioFailing ? 'warning' : 'textMuted'}
+            isCentered
+            allowFontScaling={false}
+            style={captionStyle}
+          >
             {caption}
           </AppText>
         )}

@@ -17,7 +17,7 @@ const PromptCard = ({ image, title, detail, backgroundColor = 'surface', childre
       <View style={[styles.card, { height, backgroundColor: LIGHT_COLORS[backgroundColor] }]}>
         <Illustration name={image} size={imageSize} />
         <View style={styles.body}>
-          <AppText variant={titleVariant} weight="extraBold" numberOfLines={2} adjustsFontSizeToFit>
+          <AppText variant={titleVariant} weight="extraBold" numberOfLines={3} adjustsFontSizeToFit>
             {title}
           </AppText>
           {detail && (

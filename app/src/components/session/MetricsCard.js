@@ -7,6 +7,8 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import { PACE_STYLES } from '../live/paceStyles';
 
+const COLUMN_WIDTHS = ['35%', '35%', '29%'];
+
 /** Shows the metrics whose keys in `describeMetrics` are `metricKeys`, or all of them by default. */
 const MetricsCard = ({ record, events, metricKeys }) => {
   const hasLargeText = useHasLargeText();
@@ -14,12 +16,17 @@ const MetricsCard = ({ record, events, metricKeys }) => {
   const estimateText = describeEstimate(record);
   const valueColors = { averageRate: PACE_STYLES[classifyRate(record.avgRate)]?.color };
 
-  const renderMetric = (key) => {
+  const renderMetric = (key, index) => {
     const { label, value } = metrics[key];
     const valueProps =
       value === NOT_MEASURED ? { variant: 'caption', weight: 'semiBold', style: styles.missingValue } : { variant: 'figure' };
     return (
-      <View key={key} accessible aria-label={`${label}: ${value}`} style={hasLargeText ? styles.wideCell : styles.cell}>
+      <View
+        key={key}
+        accessible
+        aria-label={`${label}: ${value}`}
+        style={{ width: hasLargeText ? '100%' : COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }}
+      >
         <AppText color={valueColors[key]} numberOfLines={1} adjustsFontSizeToFit {...valueProps}>
           {value}
         </AppText>
@@ -44,8 +51,6 @@ const MetricsCard = ({ record, events, metricKeys }) => {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.md },
-  cell: { width: '33.3%' },
-  wideCell: { width: '100%' },
   missingValue: { lineHeight: TEXT_VARIANTS.figure.lineHeight },
 });
 

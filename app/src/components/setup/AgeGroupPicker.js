@@ -7,7 +7,7 @@ import IllustratedCard from '../common/IllustratedCard';
 
 const INDICATOR_SIZE = 28;
 
-const AgeGroupPicker = ({ value, onChange }) => {
+const AgeGroupPicker = ({ value, isDense, onChange }) => {
   const styles = useStyles();
   const checkMark = <IconTile name="check" size={INDICATOR_SIZE} color="onPrimary" backgroundColor="primary" isRound />;
 
@@ -18,6 +18,7 @@ const AgeGroupPicker = ({ value, onChange }) => {
           key={ageGroup}
           role="radio"
           aria-checked={ageGroup === value}
+          isDense={isDense}
           image={image}
           title={label}
           titleVariant="heading"

@@ -38,7 +38,7 @@ export const ADULT_LESSONS = [
   },
   {
     topic: 'breathing',
-    subtitle: 'Head back, chin up, nose pinched',
+    subtitle: 'Head back, chin up',
     images: [{ name: 'breaths-adult', caption: 'Head tilted back, chin lifted, nose pinched.' }],
     steps: [
       'After **30 pushes**, tilt the head back and lift the chin.',

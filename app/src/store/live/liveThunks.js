@@ -1,4 +1,5 @@
 import { createSession } from '../../domain/session/lifecycle';
+import { PUSH_STEP_INDEX } from '../../domain/session/narration';
 import { addToHistory } from '../historyThunks';
 import { selectSettings } from '../settingsSlice';
 import { liveActions, selectIsSessionRunning, selectLiveSession } from './liveSlice';
@@ -35,10 +36,12 @@ export const saveSession = (session) => async (dispatch) => {
   return isSaved;
 };
 
-/** Starts a new session for the same person immediately, and saves the ended one in the background. */
+/** Starts a new session for the same person at the push step, and saves the ended one in the background. */
 export const restartSession = () => (dispatch, getState) => {
   const endedSession = selectLiveSession(getState());
   if (endedSession.status !== 'ended') return;
   dispatch(startSession(endedSession));
+  dispatch(liveActions.setInputMode(endedSession.inputMode));
+  dispatch(liveActions.showStep(PUSH_STEP_INDEX));
   dispatch(saveSession(endedSession));
 };
