@@ -18,7 +18,7 @@ const transformIgnorePatterns = [`/node_modules/(?!(${ESM_PACKAGE_PREFIXES.join(
 const createPlatformProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/{acceptance,screens,device}/**/*.test.js'],
+  testMatch: [`<rootDir>/test/{acceptance,screens,device}/**/*.test?(.${platform}).js`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.js'],
   transformIgnorePatterns,

@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, launchApp, pressButton, pressButtons, renderApp, setForeground } from '../support/app';
+import { startSession } from '../support/liveScreen';
+import { createPhone, throwSimulatedError, waitForever } from '../support/phone';
+
+const STUTTGART = { latitude: 48.7758, longitude: 9.1829 };
+const BERN = { latitude: 46.948, longitude: 7.4474 };
+
+const expectCountry = (name, sourceText, ambulanceNumber) => {
+  expect(screen.getByText(name)).toBeOnTheScreen();
+  expect(screen.getByText(sourceText)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: `Call Ambulance ${ambulanceNumber}` })).toBeOnTheScreen();
+};
+
+const launchWithCachedGermany = (getCoordinates) => {
+  const phone = createPhone({ settings: { detectedCountry: 'DE' } });
+  Object.assign(phone.device.location, { permission: 'granted', getCoordinates });
+  return renderApp(phone);
+};
+
+describe('the source of the country', () => {
+  it('is the location before the region', async () => {
+    await launchApp({ regionCode: 'CH', coordinates: STUTTGART });
+
+    expectCountry('Germany', 'From your location', '112');
+  });
+
+  it.each([
+    ['never arrives', waitForever],
+    ['fails', throwSimulatedError],
+  ])('is the cache if the fix %s', async (_description, getCoordinates) => {
+    await launchWithCachedGermany(getCoordinates);
+
+    await advanceTime(60000);
+
+    expectCountry('Germany', 'Last known location', '112');
+  });
+
+  it('is the region, not the cache, if permission is denied', async () => {
+    await launchApp({ regionCode: 'CH', settings: { detectedCountry: 'DE' } });
+
+    expectCountry('Switzerland', 'From your phone’s region', '144');
+  });
+
+  it.each([null, '419', 'ZZ'])('is unknown for the region %s', async (regionCode) => {
+    await launchApp({ regionCode });
+
+    expect(screen.getByText('Country unknown – set in Settings')).toBeOnTheScreen();
+  });
+
+  it('is detected again on return to the foreground', async () => {
+    const { device } = await launchApp({ coordinates: STUTTGART });
+    device.location.coordinates = BERN;
+
+    await setForeground(device, true);
+
+    expectCountry('Switzerland', 'From your location', '144');
+  });
+});
+
+describe('a fix in Bern that is 8 s late', () => {
+  beforeEach(() => launchWithCachedGermany(() => new Promise((resolve) => setTimeout(resolve, 8000, BERN))));
+
+  it('does not delay the session', async () => {
+    await startSession();
+
+    expect(screen.getByRole('button', { name: 'Call 112' })).toBeOnTheScreen();
+  });
+
+  it('updates Home', async () => {
+    await advanceTime(8000);
+
+    expectCountry('Switzerland', 'From your location', '144');
+  });
+
+  it('updates the call button of a running session', async () => {
+    await startSession();
+
+    await advanceTime(8000);
+
+    expect(screen.getByRole('button', { name: 'Call 144' })).toBeOnTheScreen();
+  });
+});
+
+describe('an override that differs from the location', () => {
+  beforeEach(() => launchApp({ coordinates: BERN, settings: { countryOverride: 'AU' } }));
+
+  it('still wins', () => {
+    expectCountry('Australia', 'Set by you', '000');
+  });
+
+  it('shows the local ambulance number', () => {
+    expect(screen.getByText('Your location is Switzerland. The ambulance number here is 144.')).toBeOnTheScreen();
+  });
+
+  it('is removed with one tap', async () => {
+    await pressButton('Switch to Switzerland');
+
+    expectCountry('Switzerland', 'From your location', '144');
+  });
+});
+
+describe('the location permission', () => {
+  it('is not requested before the disclaimer is acknowledged', async () => {
+    const { device } = await launchApp({ storageEntries: [] });
+
+    expect(device.location.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('is requested once, from the first launch through a session', async () => {
+    const { device } = await launchApp({ storageEntries: [] });
+
+    await pressButton('I understand');
+    await startSession();
+    await setForeground(device, true);
+
+    expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is requested again from Settings', async () => {
+    const { device } = await launchApp();
+
+    await pressButtons('Settings', 'Use my location');
+
+    expect(device.location.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is offered through the system settings once it is blocked', async () => {
+    const phone = createPhone();
+    phone.device.location.permission = 'blocked';
+    await renderApp(phone);
+
+    await pressButtons('Settings', 'Use my location');
+
+    expect(phone.device.linking.openSystemSettings).toHaveBeenCalled();
+  });
+});
+
+it('stores the country code and no coordinates', async () => {
+  const { device } = await launchApp({ coordinates: STUTTGART });
+
+  const storedText = [...device.keyValueStorage.entries.values()].join();
+  expect(storedText).toContain('"detectedCountry":"DE"');
+  expect(storedText).not.toMatch(/48\.7|9\.18/);
+});

@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, pressButton, pressButtons } from '../support/app';
+import { waitForever } from '../support/phone';
+import { buildSavedSession, createStorageEntries } from '../support/savedSession';
+
+const buildSessionAt = (localTime) => buildSavedSession({ startedAt: new Date(localTime).toISOString() });
+
+const listTexts = (pattern) => screen.getAllByText(pattern).map((element) => element.props.children);
+
+it('lists sessions newest first under month headings', async () => {
+  await launchApp({ sessions: ['2027-01-06T18:20', '2026-12-29T10:15', '2027-01-08T08:00'].map(buildSessionAt) });
+
+  await pressButton('History');
+
+  expect(listTexts(/202\d|, \d\d:\d\d/)).toEqual([
+    'January 2027',
+    'Today, 08:00',
+    'Wed 6 Jan, 18:20',
+    'December 2026',
+    '29 Dec 2026, 10:15',
+  ]);
+});
+
+it.each([
+  [{ isPractice: true }, 'Practice'],
+  [{ estimatedCompressions: 30 }, 'About 30 compressions · 1 cycle'],
+  [{ syncState: 'local' }, 'Local only'],
+  [{ syncState: 'synced' }, 'Synced'],
+  [{ syncState: 'pending' }, 'Pending'],
+  [{ syncState: 'failed' }, 'Pending'],
+  [{ syncState: 'failed', rejection: { code: 'invalid_request' } }, 'Not backed up'],
+])('shows %j as "%s"', async (overrides, expectedText) => {
+  await launchApp({ sessions: [buildSavedSession(overrides)] });
+
+  await pressButton('History');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('reads no events', async () => {
+  const session = buildSavedSession();
+  const { device } = await launchApp({ sessions: [session] });
+
+  await pressButton('History');
+
+  expect(device.keyValueStorage.readKeys).toEqual(['settings', 'account', `session:${session.record.id}`]);
+});
+
+it('leads to Training while it is empty', async () => {
+  await launchApp();
+
+  await pressButtons('History', 'Open Training');
+
+  expect(screen.getByText('Adult CPR')).toBeOnTheScreen();
+});
+
+it('shows that it is loading', async () => {
+  const { device } = await launchApp();
+  device.keyValueStorage.getAllKeys = waitForever;
+
+  await pressButton('History');
+
+  expect(screen.getByLabelText('Loading history')).toBeOnTheScreen();
+});
+
+it('loads with "Try again" after a read error', async () => {
+  const { device } = await launchApp({ sessions: [buildSavedSession()] });
+  device.keyValueStorage.isReadFailing = true;
+  await pressButton('History');
+  device.keyValueStorage.isReadFailing = false;
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('30 compressions · 1 cycle')).toBeOnTheScreen();
+});
+
+describe.each(['{', '{"formatVersion":1,"data":{"id":"a"}}', '{"formatVersion":99,"data":{}}'])('the unreadable record %s', (json) => {
+  let device;
+
+  beforeEach(async () => {
+    ({ device } = await launchApp({ storageEntries: [['session:a', json], ...createStorageEntries({ sessions: [buildSavedSession()] })] }));
+    await pressButton('History');
+  });
+
+  it('is reported beside the readable one', () => {
+    expect(screen.getByText(/1 session could not be read/)).toBeOnTheScreen();
+    expect(screen.getByText('30 compressions · 1 cycle')).toBeOnTheScreen();
+  });
+
+  it('stays in storage', () => {
+    expect(device.keyValueStorage.entries.get('session:a')).toBe(json);
+  });
+});

@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+import { pauseSession, resumeSession } from '../../src/domain/session/lifecycle';
+import { enterText, launchApp, pressButton, pressButtons } from '../support/app';
+import { addCompressions, elapseTime } from '../support/liveSession';
+import { buildSavedSession } from '../support/savedSession';
+
+const NOTE_LABEL = 'Note (optional)';
+
+const openDetail = async (overrides) => {
+  const phone = await launchApp({ sessions: [buildSavedSession(overrides)] });
+  await pressButtons('History', 'Adult');
+  return phone;
+};
+
+describe('the report', () => {
+  it.each([0, 1])('has no rate with %i compressions', async (compressionCount) => {
+    await openDetail({ steps: [addCompressions(compressionCount), elapseTime(10000)] });
+
+    expect(screen.getByLabelText('In target: Not measured')).toBeOnTheScreen();
+    expect(screen.getByText('No rate was measured in this session.')).toBeOnTheScreen();
+  });
+
+  it('describes the chart in text', async () => {
+    await openDetail({ steps: [addCompressions(5, 600), elapseTime(5000), addCompressions(5, 500)] });
+
+    expect(screen.getByText('From 100 to 120 per minute, with 1 break and 0 shocks.')).toBeOnTheScreen();
+  });
+
+  it('groups the cycles of 6,600 compressions', async () => {
+    await openDetail({ steps: [addCompressions(6600)] });
+
+    expect(screen.getByText('Cycles 1–220 completed')).toBeOnTheScreen();
+  });
+
+  it('expands a long timeline on request', async () => {
+    await openDetail({
+      steps: Array(20)
+        .fill([pauseSession, elapseTime(1000), resumeSession])
+        .flat(),
+    });
+
+    await pressButton('Show all 22 events');
+
+    expect(screen.getAllByText('Paused for 1 s')).toHaveLength(20);
+  });
+
+  it('shows the practice badge', async () => {
+    await openDetail({ isPractice: true });
+
+    expect(screen.getByText('Practice')).toBeOnTheScreen();
+  });
+
+  it('gives the reason why the server rejected the session', async () => {
+    await openDetail({ syncState: 'failed', rejection: { code: 'invalid_request', field: 'updatedAt' } });
+
+    expect(screen.getByText(/This phone’s clock is ahead/)).toBeOnTheScreen();
+  });
+
+  it('shows the totals if the events are unreadable', async () => {
+    const { device } = await launchApp({ sessions: [buildSavedSession({ id: 'a' })] });
+    device.keyValueStorage.entries.set('events:a', '{');
+
+    await pressButtons('History', 'Adult');
+
+    expect(screen.getByLabelText('Compressions: 30')).toBeOnTheScreen();
+    expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
+  });
+
+  it('is shared as text', async () => {
+    const { device } = await openDetail();
+
+    await pressButton('Share handover summary');
+
+    expect(device.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining('Compressions: 30'));
+  });
+});
+
+describe('an edited note', () => {
+  let device;
+
+  beforeEach(async () => {
+    ({ device } = await openDetail({ note: 'Original' }));
+    await enterText(NOTE_LABEL, 'Edited');
+  });
+
+  it.each([
+    [['Save note', 'Back', 'Adult'], 'Edited'],
+    [['Back', 'Save and leave', 'Adult'], 'Edited'],
+    [['Back', 'Keep editing'], 'Edited'],
+    [['Back', 'Discard', 'Adult'], 'Original'],
+  ])('after %j reads "%s"', async (buttonNames, expectedNote) => {
+    await pressButtons(...buttonNames);
+
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue(expectedNote);
+  });
+
+  it('stays in the field with an error if the save fails', async () => {
+    device.keyValueStorage.isWriteFailing = true;
+
+    await pressButton('Save note');
+
+    expect(screen.getByText(/Could not save the note/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Edited');
+  });
+
+  it('does not prevent deleting the session', async () => {
+    await pressButtons('Delete session', 'Delete');
+
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Delete', () => {
+  it('keeps the session when cancelled', async () => {
+    await openDetail();
+
+    await pressButtons('Delete session', 'Cancel', 'Back');
+
+    expect(screen.getByText('30 compressions · 1 cycle')).toBeOnTheScreen();
+  });
+
+  it('removes the record and the events of a local session', async () => {
+    const { device } = await openDetail();
+
+    await pressButtons('Delete session', 'Delete');
+
+    expect([...device.keyValueStorage.entries.keys()]).toEqual(['settings']);
+  });
+});

@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+import { enterText, pressButton, pressButtons, relaunchApp } from '../support/app';
+import { endSession, launchSession, tapPad, waitForControls } from '../support/liveScreen';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchSession();
+  await tapPad({ tapCount: 11, ratePerMinute: 120 });
+  await endSession();
+});
+
+it.each(['Duration: 00:05', 'Compressions: 11', 'Cycles: 0', 'Average rate: 120', 'Hands-on time: 100%', 'Shocks: 0'])(
+  'shows "%s"',
+  (label) => {
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  }
+);
+
+it('saves a note with emoji, line breaks and any script', async () => {
+  await enterText('Note (optional)', '🙏 Danke\nشكرا <b>ありがとう</b>');
+  await pressButton('Save');
+
+  await relaunchApp(phone);
+  await pressButtons('History', 'Adult');
+
+  expect(screen.getByLabelText('Note (optional)')).toHaveProp('value', '🙏 Danke\nشكرا <b>ありがとう</b>');
+});
+
+it('counts an emoji as one character', async () => {
+  await enterText('Note (optional)', '🙏'.repeat(500));
+
+  expect(screen.getByText('500 / 500')).toBeOnTheScreen();
+});
+
+it('refuses to save a note over 500 characters', async () => {
+  await enterText('Note (optional)', 'a'.repeat(502));
+
+  expect(screen.getByText('Remove 2 characters to save this note.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('goes back from History to Home after Save', async () => {
+  await pressButtons('Save', 'Back');
+
+  expect(screen.getByText('Start CPR')).toBeOnTheScreen();
+});
+
+describe('a failed save', () => {
+  beforeEach(async () => {
+    phone.device.keyValueStorage.isWriteFailing = true;
+    await pressButton('Save');
+  });
+
+  it('says so and keeps the summary', () => {
+    expect(screen.getByText(/Could not save this session/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Compressions: 11')).toBeOnTheScreen();
+  });
+
+  it('can be retried', async () => {
+    phone.device.keyValueStorage.isWriteFailing = false;
+
+    await pressButton('Save');
+
+    expect(screen.getByText('11 compressions · 0 cycles')).toBeOnTheScreen();
+  });
+});
+
+it('asks before deleting', async () => {
+  await pressButton('Delete');
+
+  expect(screen.getByText('Delete this session?')).toBeOnTheScreen();
+});
+
+it('stores nothing of a deleted session', async () => {
+  await pressButtons('Delete', 'Delete session');
+
+  expect([...phone.device.keyValueStorage.entries.keys()]).toEqual(['settings']);
+});
+
+it('shares the handover summary', async () => {
+  await pressButton('Share handover summary');
+
+  expect(phone.device.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining('09:36:00 CPR started'));
+});
+
+describe('the recovery position card', () => {
+  beforeEach(() => pressButton('If they breathe normally'));
+
+  it('opens from the summary', () => {
+    expect(screen.getByText('Roll them onto their side')).toBeOnTheScreen();
+  });
+
+  it('restarts CPR at the push step', async () => {
+    await pressButton('Restart CPR');
+
+    expect(screen.getByText('Push hard and fast')).toBeOnTheScreen();
+  });
+
+  it('saves the ended session when CPR restarts', async () => {
+    await pressButton('Restart CPR');
+    await waitForControls();
+
+    await pressButtons('End', 'History');
+
+    expect(screen.getByText('11 compressions · 0 cycles')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+import { advanceTime, launchApp, pressButton, pressButtons, selectTab, setForeground, toggleSwitch } from '../support/app';
+import { completeSetup, endSession, startSession, touchPad } from '../support/liveScreen';
+
+describe('lessons', () => {
+  it.each([
+    ['Adult', 'Two hands on the breastbone'],
+    ['Child', 'One hand, or two for a big child'],
+    ['Infant', 'Two thumbs on the breastbone'],
+  ])('are listed on the %s tab', async (tabName, expectedSubtitle) => {
+    await launchApp();
+    await pressButton('Training');
+
+    await selectTab(tabName);
+
+    expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+  });
+
+  it('continue with "Next lesson"', async () => {
+    await launchApp();
+
+    await pressButtons('Training', 'Breathing', 'Next lesson');
+
+    expect(screen.getByText('Lesson 4 of 4')).toBeOnTheScreen();
+  });
+});
+
+describe('lesson audio', () => {
+  let device;
+
+  beforeEach(async () => {
+    ({ device } = await launchApp());
+    await pressButtons('Training', 'Hand placement', 'Play audio');
+    await advanceTime(3000);
+  });
+
+  it('shows its progress', () => {
+    expect(screen.getByText(/^0:03 \//)).toBeOnTheScreen();
+  });
+
+  it('continues from where it was paused', async () => {
+    await pressButton('Pause audio');
+    await advanceTime(5000);
+
+    await pressButton('Play audio');
+    await advanceTime(1000);
+
+    expect(screen.getByText(/^0:04 \//)).toBeOnTheScreen();
+  });
+
+  it('rewinds when it finishes', async () => {
+    await advanceTime(60000);
+
+    expect(screen.getByText(/^0:00 \//)).toBeOnTheScreen();
+  });
+
+  it.each(['Back', 'Next lesson', 'Practise now'])('stops on "%s"', async (buttonName) => {
+    await pressButton(buttonName);
+
+    expect(device.clipPlayer.isPlaying).toBe(false);
+  });
+
+  it('pauses in the background', async () => {
+    await setForeground(device, false);
+
+    expect(device.clipPlayer.isPlaying).toBe(false);
+  });
+
+  it('does not cut off the voice of a practice session', async () => {
+    await pressButton('Practise now');
+
+    await completeSetup();
+
+    expect(device.clipPlayer.isPlaying).toBe(true);
+  });
+});
+
+describe('"Practise now"', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await pressButtons('Training', 'Practise now');
+  });
+
+  it('switches Practice on', () => {
+    expect(screen.getByRole('switch', { name: 'Practice' })).toBeChecked();
+  });
+
+  it('warns against practising on a person', () => {
+    expect(screen.getByText('Manikin or cushion only, never a person.')).toBeOnTheScreen();
+  });
+
+  it('preselects no age group', () => {
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  it('shows the badge in the session', async () => {
+    await completeSetup();
+
+    expect(screen.getByText('Practice')).toBeOnTheScreen();
+  });
+
+  it('shows the badge in the summary', async () => {
+    await completeSetup();
+    await touchPad();
+
+    await endSession();
+
+    expect(screen.getByText('Practice')).toBeOnTheScreen();
+  });
+
+  it('starts a real session if Practice is switched off', async () => {
+    await toggleSwitch('Practice');
+
+    await completeSetup();
+
+    expect(screen.queryByText('Practice')).not.toBeOnTheScreen();
+  });
+
+  it('does not affect a later Start CPR from Home', async () => {
+    await pressButtons('Back', 'Back');
+
+    await startSession();
+
+    expect(screen.queryByText('Practice')).not.toBeOnTheScreen();
+  });
+});
