@@ -10,7 +10,8 @@ export const ADULT_SETUP = { ageGroup: 'adult', rescuers: 1, isPractice: false }
 
 /** Launches the store on `phone`, without screens. Its `dispatch` resolves after all work that needs no elapsed time. */
 export const launchStore = async (phone) => {
-  const store = createAppStore(createServices(phone));
+  const services = createServices(phone);
+  const store = createAppStore(services);
 
   const dispatch = async (action) => {
     await store.dispatch(action);
@@ -23,6 +24,7 @@ export const launchStore = async (phone) => {
 
   return {
     ...phone,
+    services,
     dispatch,
     getState: store.getState,
     listRecords: () => selectVisibleRecords(store.getState()),

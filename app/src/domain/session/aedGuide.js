@@ -36,6 +36,7 @@ export const getAedStep = (session) => {
 export const showAedStep = (session, stepIndex) => {
   if (isAtAedStep(session, 'resume')) return session;
   const next = updateGuide(resumeSession(session), { stepIndex: clamp(stepIndex, 0, AED_STEP_INDEXES.shock), idleMs: 0 });
+  if (!isStandingClear(next)) return updateGuide(next, { isAnalysisLogged: false });
   return stepIndex >= AED_STEP_INDEXES.analyse ? logAnalysisOnce(next) : next;
 };
 

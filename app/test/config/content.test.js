@@ -1,0 +1,65 @@
+import { VOICE_CLIPS } from '../../assets/audio/voice';
+import CLIP_MANIFEST from '../../assets/audio/voice/manifest.json';
+import { ILLUSTRATIONS } from '../../assets/illustrations';
+import { AED_STEPS } from '../../src/config/aedSteps';
+import { LESSONS } from '../../src/config/lessons';
+import { PROTOCOLS } from '../../src/config/protocols';
+import { RECOVERY_CARDS } from '../../src/config/recovery';
+import { STEP_DURATION_MS } from '../../src/domain/session/narration';
+import { getLineTimeoutMs } from '../../src/services/voice/voiceQueue';
+import { hashTranscript, SESSION_LINES, VOICE_LINES } from '../support/voiceLines';
+
+const ALL_LESSONS = Object.values(LESSONS).flat();
+const ALL_PROTOCOLS = Object.values(PROTOCOLS);
+
+describe.each(VOICE_LINES)('the clip $audioFile', ({ audioFile, speech }) => {
+  it('is bundled and was generated from the current text', () => {
+    expect(VOICE_CLIPS).toHaveProperty(audioFile);
+    expect(CLIP_MANIFEST[audioFile].transcriptHash).toBe(hashTranscript(speech));
+  });
+});
+
+it('finishes each opening step before the next one, at the slowest voice speed', () => {
+  const durationsSec = ALL_PROTOCOLS.flatMap((protocol) => protocol.steps).map((step) => CLIP_MANIFEST[step.audioFile].durationSec);
+
+  expect((1000 * Math.max(...durationsSec)) / 0.8).toBeLessThan(STEP_DURATION_MS);
+});
+
+it('finishes each clip within its timeout, also after the 1 s speech fallback', () => {
+  const truncatedLines = SESSION_LINES.filter(
+    (line) => 1000 + 1000 * CLIP_MANIFEST[line.audioFile].durationSec > getLineTimeoutMs({ line, rate: 1 })
+  );
+
+  expect(truncatedLines).toEqual([]);
+});
+
+it('has an illustration for every step, card and lesson', () => {
+  const cards = [
+    ...ALL_PROTOCOLS.flatMap((protocol) => [protocol, protocol.breathCard, ...protocol.steps]),
+    ...Object.values(AED_STEPS).flat(),
+    ...Object.values(RECOVERY_CARDS),
+  ];
+  const imageNames = [...cards.map((card) => card.image), ...ALL_LESSONS.flatMap((lesson) => lesson.images.map((image) => image.name))];
+
+  expect(imageNames.filter((imageName) => !(imageName in ILLUSTRATIONS))).toEqual([]);
+});
+
+it.each(['adult', 'child', 'infant'])('has the four lessons for %s', (ageGroup) => {
+  expect(LESSONS[ageGroup].map((lesson) => lesson.topic)).toEqual(['hands', 'depth', 'breathing', 'aed']);
+});
+
+it('gives every lesson its own text', () => {
+  expect(new Set(ALL_LESSONS.map((lesson) => lesson.speech)).size).toBe(12);
+});
+
+it.each([
+  ['adult', '5–6 cm (2–2.4 in)'],
+  ['child', '5 cm (2 in)'],
+  ['infant', '4 cm (1.5 in)'],
+])('gives the depth for %s as %s', (ageGroup, expectedDepth) => {
+  expect(PROTOCOLS[ageGroup].steps.at(-1).detail).toContain(expectedDepth);
+});
+
+it('never instructs two fingers for an infant', () => {
+  expect(JSON.stringify([PROTOCOLS.infant, LESSONS.infant.map((lesson) => lesson.body.steps)])).not.toMatch(/finger/i);
+});

@@ -1,0 +1,93 @@
+import { selectIsSignedIn } from '../../src/store/backup/accountSlice';
+import { signOut } from '../../src/store/backup/accountThunks';
+import { requestBackup } from '../../src/store/backup/backupSlice';
+import { saveNote } from '../../src/store/historyThunks';
+import { EMAIL } from '../fakes/fakeBackupApi';
+import { installFakeClock } from '../support/clock';
+import { createPhone, restartPhone, throwSimulatedError } from '../support/phone';
+import { buildSavedSession } from '../support/savedSession';
+import { launchStore } from '../support/store';
+
+const OTHER_EMAIL = 'grace@example.com';
+
+installFakeClock();
+
+const launchWithBackup = async () => {
+  const phone = await launchStore(createPhone({ sessions: [buildSavedSession()] }));
+  await phone.signInAs(EMAIL);
+  return phone;
+};
+
+it('restores a history of several pages, with its events', async () => {
+  const sessions = Array.from({ length: 5 }, () => buildSavedSession());
+  const oldPhone = await launchStore(createPhone({ sessions }));
+  await oldPhone.signInAs(EMAIL);
+  const newPhone = await launchStore(createPhone({ backupApi: oldPhone.backupApi }));
+
+  await newPhone.signInAs(EMAIL);
+
+  expect(newPhone.listRecords()).toEqual(oldPhone.listRecords());
+  expect(await newPhone.services.sessionRepository.readEvents(sessions[4].record.id)).toEqual(sessions[4].events);
+});
+
+describe('an edit made while signed out', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchWithBackup();
+    await phone.dispatch(signOut());
+    await phone.dispatch(saveNote(phone.listRecords()[0].id, 'Edited'));
+  });
+
+  it('is not uploaded to another account', async () => {
+    await phone.signInAs(OTHER_EMAIL);
+
+    expect(phone.backupApi.listStoredSessions(OTHER_EMAIL)).toEqual([]);
+  });
+
+  it('is uploaded when its own account signs in again', async () => {
+    await phone.signInAs(EMAIL);
+
+    expect(phone.backupApi.listStoredSessions(EMAIL)).toMatchObject([{ note: 'Edited' }]);
+  });
+});
+
+it('backs up again after the account was deleted on another phone and created anew', async () => {
+  const phone = await launchWithBackup();
+  await phone.backupApi.deleteAccount(phone.device.tokenStore.token);
+  await phone.dispatch(requestBackup());
+
+  await phone.signInAs(EMAIL);
+
+  expect(phone.backupApi.listStoredSessions(EMAIL)).toHaveLength(1);
+});
+
+it('revokes the token on sign-out', async () => {
+  const phone = await launchWithBackup();
+  const { token } = phone.device.tokenStore;
+
+  await phone.dispatch(signOut());
+
+  await expect(phone.backupApi.listSessions(token, null)).rejects.toMatchObject({ status: 401 });
+});
+
+it('removes a token that outlived a reinstall', async () => {
+  const { device } = await launchStore(createPhone({ token: 'stale-token' }));
+
+  expect(device.tokenStore.token).toBeNull();
+});
+
+it('signs out if the token is missing', async () => {
+  const phone = await launchStore(restartPhone(await launchWithBackup(), { token: null }));
+
+  expect(selectIsSignedIn(phone.getState())).toBe(false);
+});
+
+it('stays signed in if the token cannot be read', async () => {
+  const restartedPhone = restartPhone(await launchWithBackup());
+  restartedPhone.device.tokenStore.readToken = throwSimulatedError;
+
+  const phone = await launchStore(restartedPhone);
+
+  expect(selectIsSignedIn(phone.getState())).toBe(true);
+});
