@@ -1,7 +1,6 @@
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import wavefile from 'wavefile';
-import { APP_DIRECTORY } from '../paths.js';
+import { TRACK_PATH } from './metronomeTrack.js';
 
 const { BEATS_PER_MINUTE } = await import('../../app/src/domain/beat.js');
 
@@ -29,4 +28,4 @@ for (let beatIndex = 0; beatIndex < BEAT_COUNT; beatIndex += 1) {
 
 const track = new wavefile.WaveFile();
 track.fromScratch(1, SAMPLE_RATE_HZ, '16', samples);
-writeFileSync(path.join(APP_DIRECTORY, 'assets/audio/metronome.wav'), track.toBuffer());
+writeFileSync(TRACK_PATH, track.toBuffer());
