@@ -46,7 +46,7 @@ const ADULT_PROTOCOL = {
     {
       id: 'push',
       text: 'Push hard and fast',
-      detail: '5–6 cm (2–2.4 in) deep, with the beat. Arms straight.',
+      detail: '5–6 cm (2–2.4 in) deep, with the beat. Let the chest rise.',
       speech: 'Push hard and fast, with the beat.',
       audioFile: 'step-push-adult',
       image: 'posture-adult',
@@ -81,7 +81,7 @@ const CHILD_PROTOCOL = {
     {
       id: 'push',
       text: 'Push hard and fast',
-      detail: 'About 5 cm (2 in) deep, with the beat.',
+      detail: 'About 5 cm (2 in) deep, with the beat. Let the chest rise.',
       speech: 'Push hard and fast, a third of the way down.',
       audioFile: 'step-push-child',
       image: 'depth-child',
@@ -116,7 +116,7 @@ const INFANT_PROTOCOL = {
     {
       id: 'push',
       text: 'Push with both thumbs',
-      detail: 'About 4 cm (1.5 in) deep, with the beat.',
+      detail: 'About 4 cm (1.5 in) deep, with the beat. Let the chest rise.',
       speech: 'Push with both thumbs, on every beat.',
       audioFile: 'step-push-infant',
       image: 'depth-infant',

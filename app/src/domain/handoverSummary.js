@@ -1,8 +1,10 @@
+import { calculateEventMetrics } from './metrics';
 import { describeEstimate, describeMetrics, describeSetup } from './sessionDescription';
 import { buildTimeline } from './timeline';
 
 /** Returns the plain-text summary for an ambulance crew. An event on a later day than the start also shows its date. */
 export const formatHandoverSummary = (record, events, { formatDate, formatPreciseTime }) => {
+  const metrics = describeMetrics(record, calculateEventMetrics(events));
   const startDate = formatDate(record.startedAt);
 
   const formatEntry = ({ at, text }) => {
@@ -19,7 +21,7 @@ export const formatHandoverSummary = (record, events, { formatDate, formatPrecis
     buildTimeline(events)
       .filter((entry) => entry.type !== 'cycle_end')
       .map(formatEntry),
-    [...Object.values(describeMetrics(record, events)).map(({ label, value }) => `${label}: ${value}`), describeEstimate(record)],
+    [...Object.values(metrics).map(({ label, value }) => `${label}: ${value}`), describeEstimate(record)],
     [record.note && `Note: ${record.note}`],
   ];
   return sections

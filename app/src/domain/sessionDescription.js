@@ -1,6 +1,5 @@
 import { PROTOCOLS } from '../config/protocols';
 import { formatDuration, formatOptional, formatPercentage, formatShortDuration, pluralize } from '../helpers/format';
-import { calculateEventMetrics } from './metrics';
 
 export const NOT_MEASURED = 'Not measured';
 
@@ -15,8 +14,7 @@ export const describeEstimate = ({ estimatedCompressions, totalCompressions }) =
 };
 
 /** Returns the `{ label, value }` of each metric of a session, as the screens and the handover summary show it. */
-export const describeMetrics = (record, events) => {
-  const { handsOnPct, longestPauseMs, firstShockMs } = calculateEventMetrics(events);
+export const describeMetrics = (record, { handsOnPct, longestPauseMs, firstShockMs }) => {
   const markEstimate = (value) => `${record.estimatedCompressions > 0 ? '~' : ''}${value}`;
   return {
     duration: { label: 'Duration', value: formatDuration(record.durationSec) },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/common/Button';
 import Columns from '../components/common/Columns';
@@ -28,7 +28,8 @@ const SummaryScreen = ({ navigation }) => {
   const [saveStatus, setSaveStatus] = useState('idle');
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const record = summarizeSession(session);
-  const events = listEvents(session);
+  const { eventLog } = session;
+  const events = useMemo(() => listEvents({ eventLog }), [eventLog]);
 
   const handleSave = async () => {
     setSaveStatus('saving');

@@ -87,6 +87,15 @@ describe('standing clear', () => {
     }
   );
 
+  it('also shows the restart prompt', async () => {
+    await launchSession();
+    await openGuideAtStep(4);
+
+    await advanceTime(30000);
+
+    expect(screen.getByText('Restart CPR as soon as the AED says so')).toBeOnTheScreen();
+  });
+
   it('speaks only the restart prompt, from 30 s without a touch', async () => {
     const { device } = await launchSession();
     await openGuideAtStep(4);

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { PROMPTS } from '../../config/prompts';
 import { SIZES, SPACING } from '../../config/theme';
+import { getRestartPromptCount } from '../../domain/session/aedGuide';
 import { isStandingClear } from '../../domain/session/phase';
 import { isAnalysisDue } from '../../domain/session/rounds';
 import { useSessionValue } from '../../hooks/useSessionValue';
@@ -15,10 +17,13 @@ import StandClearButton from './StandClearButton';
 const describeDecision = ({ aedGuide, totals }) =>
   aedGuide?.isShockLogged ? `Shock ${totals.shockCount} logged.` : 'No shock. They still need CPR.';
 
+const getWarningText = (session) => (getRestartPromptCount(session) > 0 ? PROMPTS.restartAfterAed.speech : 'Nobody touches the person');
+
 const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
   const dispatch = useDispatch();
   const isClearRequired = useSessionValue(isStandingClear);
   const isReminderShown = useSessionValue((session) => isAnalysisDue(session) && !isStandingClear(session));
+  const warningText = useSessionValue(getWarningText);
   const decisionText = useSessionValue(describeDecision);
 
   const recordDecision = (isShockDelivered) => dispatch(liveActions.recordShockDecision({ isShockDelivered }));
@@ -37,11 +42,7 @@ const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
   return (
     <ScreenFooter>
       {isReminderShown && <StandClearButton trailingIcon="arrow-right" />}
-      {isClearRequired ? (
-        <Notice tone="danger" message="Nobody touches the person" textVariant="label" style={styles.notice} />
-      ) : (
-        <MiniPad />
-      )}
+      {isClearRequired ? <Notice tone="danger" message={warningText} textVariant="label" style={styles.notice} /> : <MiniPad />}
       {stepId === 'shock' && <Button label="Shock delivered" icon="zap" variant="aed" onPress={() => recordDecision(true)} />}
       <Columns weights={[1, 2]}>
         <Button label="Back" variant="secondary" isDisabled={stepId === 'power'} onPress={() => onMoveStep(-1)} />

@@ -1,5 +1,6 @@
 import { Feather } from '@react-native-vector-icons/feather';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import { useColors } from '../../hooks/useTheme';
 
 const MATERIAL_ICON_NAMES = ['ambulance', 'baby', 'cloud-check-outline', 'gesture-tap', 'human-child', 'human-male', 'metronome'];
@@ -10,4 +11,4 @@ const Icon = ({ name, size = 22, color = 'text' }) => {
   return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 };
 
-export default Icon;
+export default memo(Icon);

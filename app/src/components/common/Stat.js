@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 
@@ -16,4 +17,4 @@ const styles = StyleSheet.create({
   stat: { alignItems: 'center' },
 });
 
-export default Stat;
+export default memo(Stat);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../config/theme';
 import { TARGET_RATE } from '../../domain/rate';
@@ -13,16 +14,13 @@ const TICK_WIDTH = 48;
 
 const getPercentage = (rate) => (100 * (clamp(rate, MIN_RATE, MAX_RATE) - MIN_RATE)) / (MAX_RATE - MIN_RATE);
 
-const RateGauge = ({ rate, color }) => {
+const RateScale = memo(function RateScale() {
   const styles = useStyles();
-  const colors = useColors();
-
   return (
-    <View style={styles.gauge}>
+    <>
       <View style={styles.track}>
         <View style={styles.targetBand} />
       </View>
-      {rate !== null && <View style={[styles.marker, { left: `${getPercentage(rate)}%`, borderColor: colors[color] }]} />}
       {[TARGET_RATE.min, TARGET_RATE.max].map((tickRate) => (
         <AppText
           key={tickRate}
@@ -34,6 +32,18 @@ const RateGauge = ({ rate, color }) => {
           {tickRate}
         </AppText>
       ))}
+    </>
+  );
+});
+
+const RateGauge = ({ rate, color }) => {
+  const styles = useStyles();
+  const colors = useColors();
+
+  return (
+    <View style={styles.gauge}>
+      <RateScale />
+      {rate !== null && <View style={[styles.marker, { left: `${getPercentage(rate)}%`, borderColor: colors[color] }]} />}
     </View>
   );
 };

@@ -1,5 +1,7 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TEXT_VARIANTS } from '../../config/theme';
+import { calculateEventMetrics } from '../../domain/metrics';
 import { classifyRate } from '../../domain/rate';
 import { describeEstimate, describeMetrics, NOT_MEASURED } from '../../domain/sessionDescription';
 import { useHasLargeText } from '../../hooks/useLayout';
@@ -12,7 +14,8 @@ const COLUMN_WIDTHS = ['35%', '35%', '29%'];
 /** Shows the metrics whose keys in `describeMetrics` are `metricKeys`, or all of them by default. */
 const MetricsCard = ({ record, events, metricKeys }) => {
   const hasLargeText = useHasLargeText();
-  const metrics = describeMetrics(record, events);
+  const eventMetrics = useMemo(() => calculateEventMetrics(events), [events]);
+  const metrics = describeMetrics(record, eventMetrics);
   const estimateText = describeEstimate(record);
   const valueColors = { averageRate: PACE_STYLES[classifyRate(record.avgRate)]?.color };
 
