@@ -1,16 +1,21 @@
+import { networkInterfaces } from 'node:os';
 import { concurrently } from 'concurrently';
 import getPort, { portNumbers } from 'get-port';
-import { lanNetwork } from 'lan-network';
 import qrCode from 'qrcode-terminal';
 import { EXPO_ENVIRONMENT } from './expoCli.js';
 import { APP_DIRECTORY, DEV_DIRECTORY } from './paths.js';
 
 const findFreePort = (preferredPort) => getPort({ port: portNumbers(preferredPort, preferredPort + 100) });
 
+const findLanAddress = () =>
+  Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+
 const previewPort = await findFreePort(8081);
 const phonePort = await findFreePort(8082);
 const apiPort = await findFreePort(3000);
-const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork({ noProbe: true, noDhcp: true })).address;
+const lanAddress = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? findLanAddress() ?? 'localhost';
 const phoneUrl = `exp://${lanAddress}:${phonePort}`;
 
 qrCode.generate(phoneUrl, { small: true });

@@ -4,7 +4,7 @@ import { createBackupApi } from '../../app/src/api/backupApi';
 import { createServices } from '../../app/src/services';
 import { createDevice } from '../../app/src/services/device';
 import { accelerometer } from './standIns/accelerometer';
-import { shareSheet } from './standIns/shareSheet';
+import { linking, shareSheet } from './standIns/systemApps';
 import { tokenStore } from './standIns/tokenStore';
 
 // Browser tests pass the address of their own API in the query string.
@@ -16,7 +16,7 @@ const device = createDevice();
 const appInfo = { ...device.appInfo, platform: 'android' };
 
 const services = createServices({
-  device: { ...device, accelerometer, appInfo, shareSheet, tokenStore },
+  device: { ...device, accelerometer, appInfo, linking, shareSheet, tokenStore },
   backupApi: createBackupApi({ baseUrl }),
 });
 

@@ -19,6 +19,20 @@
         scrollbar-width: none;
       }
 
+      /* The notice of a stand-in. */
+      output {
+        position: fixed;
+        top: 8px;
+        left: 8px;
+        padding: 12px;
+        border-radius: 8px;
+        background: #222;
+        color: #fff;
+        font: 13px monospace;
+        white-space: pre-wrap;
+        pointer-events: none;
+      }
+
       /* A desktop window shows the app at phone size. */
       @media (min-width: 600px) and (pointer: fine), (min-width: 600px) and (pointer: none) {
         body {

@@ -7,10 +7,9 @@ import { installFakeClock } from '../support/clock';
 import { createPhone } from '../support/phone';
 import { launchStore } from '../support/store';
 
-// The fixture is the storage of a phone on format version 1. Never edit it: if this test fails, add a migration.
-
 installFakeClock();
 
+// The fixture is the storage of a phone on format version 1. Never edit it: if this test fails, add a migration.
 describe('storage in format version 1', () => {
   let phone;
 

@@ -1,3 +1,0 @@
-export const shareSheet = {
-  shareText: async (text) => window.alert(text),
-};
