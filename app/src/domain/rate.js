@@ -1,7 +1,7 @@
 export const TARGET_RATE = { min: 100, max: 120 };
 
 /** A longer interval between two compressions is an interruption. */
-export const MAX_COMPRESSION_INTERVAL_MS = 2000;
+const MAX_COMPRESSION_INTERVAL_MS = 2000;
 
 const RATE_WINDOW_SIZE = 5;
 const MS_PER_MINUTE = 60000;

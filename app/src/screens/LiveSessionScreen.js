@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AedGuide from '../components/aed/AedGuide';
 import PracticeCallSheet from '../components/call/PracticeCallSheet';
+import FontScaleLimit from '../components/common/FontScaleLimit';
 import ScreenFrame from '../components/common/ScreenFrame';
 import CompressionPad from '../components/live/CompressionPad';
 import EndSheet from '../components/live/EndSheet';
@@ -18,7 +19,7 @@ import { shouldDiscardSession } from '../domain/session/lifecycle';
 import { useBackButton } from '../hooks/useBackButton';
 import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useSessionValue } from '../hooks/useSessionValue';
-import { ColorSchemeContext, MaxFontScaleContext } from '../hooks/useTheme';
+import { ColorSchemeContext } from '../hooks/useTheme';
 import { liveActions } from '../store/live/liveSlice';
 import { discardLiveSession } from '../store/live/liveThunks';
 
@@ -43,7 +44,7 @@ const LiveSessionScreen = () => {
 
   return (
     <ColorSchemeContext value="dark">
-      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
         <ScreenFrame overlay={overlay}>
           <View style={styles.content}>
             <LiveHeader onOpenRatio={() => setSheetName('ratio')} onPracticeCall={() => setSheetName('practiceCall')} />
@@ -53,7 +54,7 @@ const LiveSessionScreen = () => {
             <LiveControls onEnd={requestEnd} />
           </View>
         </ScreenFrame>
-      </MaxFontScaleContext>
+      </FontScaleLimit>
     </ColorSchemeContext>
   );
 };

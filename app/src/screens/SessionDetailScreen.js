@@ -40,6 +40,9 @@ const SessionDetailScreen = ({ navigation, route }) => {
   useEffect(() => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
+  useEffect(() => {
+    if (isDeleted && draftNote !== null) dispatch(showToast('The session was deleted, so the note was not saved.'));
+  }, [dispatch, draftNote, isDeleted]);
 
   if (isDeleted) return <ScreenFrame />;
 

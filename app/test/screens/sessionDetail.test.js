@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { pauseSession, resumeSession } from '../../src/domain/session/lifecycle';
-import { enterText, launchApp, pressButton, pressButtons } from '../support/app';
+import { editSessionRecord } from '../../src/domain/sessionRecord';
+import { launchSignedIn } from '../support/accountScreen';
+import { setForeground, enterText, launchApp, pressButton, pressButtons } from '../support/app';
 import { addCompressions, elapseTime } from '../support/liveSession';
 import { buildSavedSession } from '../support/savedSession';
 
@@ -108,6 +110,21 @@ describe('an edited note', () => {
 
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });
+});
+
+it('says when a deletion from another phone discards an unsaved note', async () => {
+  const session = buildSavedSession();
+  const { backupApi, device } = await launchSignedIn({ sessions: [session] });
+  await pressButtons('History', 'Adult');
+  await enterText(NOTE_LABEL, 'Edited');
+  await backupApi.putSession(device.tokenStore.token, {
+    ...session,
+    record: editSessionRecord(session.record, { deleted: true }, Date.now()),
+  });
+
+  await setForeground(device, true);
+
+  expect(screen.getByText('The session was deleted, so the note was not saved.')).toBeOnTheScreen();
 });
 
 describe('Delete', () => {

@@ -17,7 +17,7 @@ const DEFAULT_OPTIONS = {
 
 /* A step is a function from one session state to the next. */
 
-export const applySteps = (session, steps) => steps.reduce((state, step) => step(state), session);
+const applySteps = (session, steps) => steps.reduce((state, step) => step(state), session);
 
 export const buildSession = (steps = [], options = {}) => applySteps(createSession({ ...DEFAULT_OPTIONS, ...options }), steps);
 

@@ -13,7 +13,7 @@ export const buildSavedSession = ({ steps = [addCompressions(30)], ...overrides 
   return { record: { ...createSessionRecord(session, { owner: null, nowMs: SAVE_TIME_MS }), ...overrides }, events: listEvents(session) };
 };
 
-export const createStorageEntry = (key, data) => [key, JSON.stringify({ formatVersion: 1, data })];
+const createStorageEntry = (key, data) => [key, JSON.stringify({ formatVersion: 1, data })];
 
 /** Returns the storage of a phone whose disclaimer is acknowledged. */
 export const createStorageEntries = ({ settings, sessions = [] } = {}) => [

@@ -4,6 +4,7 @@ import { AppPage } from '../support/AppPage.js';
 import { test as appTest } from '../support/fixtures.js';
 
 const START_TIME_MS = Date.parse('2027-01-08T09:36:00Z');
+const TOUCH_GUARD_MS = 500;
 const SETTLE_DURATION_MS = 300;
 
 /** An AppPage on a simulated clock. */
@@ -17,6 +18,11 @@ class ScreenshotPage extends AppPage {
   async completeSetup(setup) {
     await this.page.clock.pauseAt(START_TIME_MS + 120000);
     await super.completeSetup(setup);
+    await this.waitForControls();
+  }
+
+  waitForControls() {
+    return this.page.clock.runFor(TOUCH_GUARD_MS);
   }
 
   tapAtRate(tapCount, ratePerMinute = 112) {

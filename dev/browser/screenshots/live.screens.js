@@ -24,6 +24,7 @@ test('guided session', async ({ app, page }) => {
   await app.getText('Resume or end?').waitFor();
   await app.capture('start-resume');
   await app.press('Resume');
+  await app.waitForControls();
   await app.press('End');
   await app.capture('live-end-sheet');
 });

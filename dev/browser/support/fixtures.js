@@ -10,7 +10,7 @@ const provideServers = async ({}, provide) => {
   const api = await startDevApi({ databaseUrl: database.url, onSignInCode: ({ email, code }) => signInCodes.set(email, code) });
   const preview = await servePreview();
 
-  await provide({ url: `${preview.url}/?api=${api.url}`, apiUrl: api.url, signInCodes });
+  await provide({ url: `${preview.url}/?api=${api.url}`, signInCodes });
 
   await Promise.all([preview.stop(), api.stop()]);
   await database.drop();

@@ -3,6 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../config/theme';
 import { MaxFontScaleContext, useColors } from '../../hooks/useTheme';
 
+// At a larger size, long words in a heading break across lines.
+const MAX_SCALED_FONT_SIZE = 46;
+
 /** `variant`, `weight` and `color` are keys of the theme. `isTabular` gives all digits the same width. */
 const AppText = ({ variant = 'body', weight, color = 'text', isCentered = false, isTabular = false, style, ...props }) => {
   const colors = useColors();
@@ -12,7 +15,7 @@ const AppText = ({ variant = 'body', weight, color = 'text', isCentered = false,
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / fontSize)}
       style={[themeStyle, isCentered && styles.centered, isTabular && styles.tabular, style]}
       {...props}
     />

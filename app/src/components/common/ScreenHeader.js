@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SIZES, SPACING } from '../../config/theme';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 import IconButton from './IconButton';
 
 const ScreenHeader = ({ title, hasBackButton = true, action }) => {
@@ -11,9 +12,11 @@ const ScreenHeader = ({ title, hasBackButton = true, action }) => {
       <View style={styles.side}>
         {hasBackButton && <IconButton icon="chevron-left" label="Back" size={28} onPress={() => navigation.goBack()} />}
       </View>
-      <AppText role="heading" variant="button" isCentered numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
+      <FontScaleLimit>
+        <AppText role="heading" variant="button" isCentered numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+      </FontScaleLimit>
       <View style={styles.side}>{action}</View>
     </View>
   );

@@ -5,17 +5,21 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CONTENT_COLUMN, SIZES } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
+import { selectIsSessionRunning } from '../../store/live/liveSlice';
 import { hideToast, selectToast } from '../../store/toastSlice';
 import Notice from './Notice';
 
 const TOAST_DURATION_MS = 8000;
 
-/** A temporary notice below the header of any screen. Touches pass through it. */
+/** A temporary notice at the top of any screen. Touches pass through it. */
 const Toast = () => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
   const toast = useSelector(selectToast);
+
+  // The header of Live Session holds the call button, which must stay visible.
+  const topOffset = useSelector(selectIsSessionRunning) ? SIZES.button : 0;
 
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -26,7 +30,7 @@ const Toast = () => {
 
   if (toast === null) return null;
   return (
-    <View style={[styles.container, { top: insets.top + SIZES.button }]}>
+    <View style={[styles.container, { top: insets.top + topOffset }]}>
       <Notice tone="warning" message={toast.message} style={styles.notice} />
     </View>
   );
