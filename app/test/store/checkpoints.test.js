@@ -10,7 +10,7 @@ installFakeClock();
 
 const tapRepeatedly = async ({ dispatch }, tapCount, intervalMs = 500) => {
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
-    jest.advanceTimersByTime(intervalMs);
+    await jest.advanceTimersByTimeAsync(intervalMs);
     await dispatch(liveActions.recordCompression('tap'));
   }
 };
