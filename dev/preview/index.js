@@ -23,4 +23,9 @@ const services = createServices({
 // Screenshots replace single methods to reach loading and failure states.
 window.previewServices = services;
 
+// A browser rejects play() if the clip is stopped before it has loaded, and expo-audio does not handle that promise.
+window.addEventListener('unhandledrejection', (event) => {
+  if (event.reason?.name === 'AbortError') event.preventDefault();
+});
+
 registerRootComponent(() => <App services={services} />);

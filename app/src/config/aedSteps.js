@@ -33,7 +33,7 @@ const PADS_STEPS = {
     detail:
       'Under about 8: front and back, with child pads or child mode. If there are none, use adult pads. Larger child: below their right collarbone and left armpit.',
     speech:
-      'For a child under eight, place one pad on the chest and one on the back. Use child pads if there are any. For a larger child, place them as for an adult.',
+      'For a child under eight, place one pad on the chest and one on the back. Use child pads, or adult pads if there are none. For a larger child, place them as for an adult.',
     audioFile: 'aed-pads-child',
     image: 'pads-child',
   },
@@ -41,10 +41,20 @@ const PADS_STEPS = {
     ...PADS_STEP,
     detail:
       'One on the front of the chest, one on the back, not touching. Use child pads or child mode. If there are none, use adult pads.',
-    speech: 'Place one pad on the chest and one on the back. Use child pads if there are any.',
+    speech: 'Place one pad on the chest and one on the back. Use child pads, or adult pads if there are none.',
     audioFile: 'aed-pads-infant',
     image: 'pads-infant',
   },
+};
+
+/** Replaces the pads step when the guide is reopened after an analysis. */
+export const PADS_ATTACHED_STEP = {
+  ...PADS_STEP,
+  text: 'Leave the pads on',
+  detail: 'Keep pushing. When the AED says that it is analysing, tap Next.',
+  speech: 'Leave the pads on, and keep pushing.',
+  audioFile: 'aed-pads-attached',
+  image: 'aed-analyse',
 };
 
 const STAND_CLEAR_STEP = {
@@ -76,7 +86,7 @@ const ANALYSE_STEP = {
 const SHOCK_STEP = {
   id: 'shock',
   text: 'Shock if advised',
-  detail: 'Shout “Clear!”. Press the flashing button only if the AED tells you to.',
+  detail: 'Shout “Clear!”. Press the flashing button only if the AED tells you to. Some AEDs shock by themselves.',
   speech: 'Stay clear. Press the shock button only if the AED tells you to.',
   audioFile: 'aed-shock',
   image: 'aed-shock',

@@ -18,6 +18,7 @@ export const PROMPTS = {
     audioFile: 'prompt-analyse',
     brief: { speech: 'Analyse', audioFile: 'prompt-analyse-brief' },
   },
+  standClear: { speech: 'Stand clear', audioFile: 'prompt-stand-clear' },
   restartAfterAed: { speech: 'Restart CPR as soon as the AED says so', audioFile: 'prompt-restart' },
   placePhone: { speech: 'Lay the phone flat on the chest, beside your hands', audioFile: 'prompt-place-phone' },
   switchToTap: {
@@ -25,6 +26,7 @@ export const PROMPTS = {
     audioFile: 'prompt-switch-to-tap',
     brief: { speech: 'Switch to tap?', audioFile: 'prompt-switch-to-tap-brief' },
   },
+  suggestHandsFree: { speech: 'Hands busy? Choose: count for me', audioFile: 'prompt-hands-free' },
   voiceSample: { speech: 'Push hard and fast, with the beat', audioFile: 'prompt-sample' },
 };
 

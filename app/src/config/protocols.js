@@ -6,7 +6,7 @@
 const CALL_STEP = {
   id: 'call',
   text: 'Call on speaker',
-  detail: 'The call handler’s instructions come before this app’s.',
+  detail: 'Then come back here. The call handler’s instructions come first.',
   speech: 'Call for help on speaker. Do as they say.',
   audioFile: 'step-call',
   image: 'call',
@@ -31,7 +31,7 @@ const ADULT_PROTOCOL = {
   depthText: '5–6 cm',
   handText: 'Two hands on the breastbone',
   breathCard: { detail: 'Tilt the head, lift the chin, pinch the nose. Watch the chest rise.', image: 'breaths-adult' },
-  depthReminder: { speech: 'Push deep. Five centimetres, or two inches.', audioFile: 'reminder-depth-adult' },
+  depthReminder: { speech: 'Push five to six centimetres deep. At least two inches.', audioFile: 'reminder-depth-adult' },
   steps: [
     { ...CHECK_STEP, detail: 'Check for a response. Gasping is not breathing.', image: 'check-adult' },
     CALL_STEP,

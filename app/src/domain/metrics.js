@@ -47,7 +47,7 @@ export const addEventToTotals = (totals, event) => {
   }
 };
 
-const calculatePercentage = (part, whole) => (whole > 0 ? Math.round((100 * part) / whole) : null);
+const calculatePercentage = (numerator, denominator) => (denominator > 0 ? Math.round((100 * numerator) / denominator) : null);
 
 /** Returns `avgRate` and `inTargetPct` over the compressions that have a rate. Both are null if there is none. */
 export const calculateRateMetrics = ({ rateSum, ratedCount, inTargetCount }) => ({
@@ -62,9 +62,11 @@ export const calculateHandsOnPct = (totals, offsetMs) =>
 /** Returns the metrics that are derived from the `events` of an ended session. A metric that does not apply is null. */
 export const calculateEventMetrics = (events) => {
   const totals = events.reduce(addEventToTotals, EMPTY_TOTALS);
+  const endMs = events.at(-1)?.at;
+  const finalPauseMs = isSameRun(totals.lastCompressionMs, endMs) ? 0 : endMs - totals.lastCompressionMs;
   return {
-    handsOnPct: calculateHandsOnPct(totals, events.at(-1)?.at),
-    longestPauseMs: totals.compressionCount < 2 ? null : totals.longestPauseMs,
+    handsOnPct: calculateHandsOnPct(totals, endMs),
+    longestPauseMs: totals.compressionCount < 2 ? null : Math.max(totals.longestPauseMs, finalPauseMs),
     firstShockMs: totals.firstShockMs,
   };
 };

@@ -18,8 +18,8 @@ const positionEvents = (events) => {
   });
 };
 
-/** Splits `items` between each two neighbours for which `isSameGroup(previous, item)` is false. */
-const groupNeighbours = (items, isSameGroup) => {
+/** Splits `items` between each two adjacent items for which `isSameGroup(previous, item)` is false. */
+const groupAdjacent = (items, isSameGroup) => {
   const groups = [];
   items.forEach((item, index) => {
     if (index > 0 && isSameGroup(items[index - 1], item)) groups.at(-1).push(item);
@@ -34,7 +34,7 @@ const findFastest = (points) => points.reduce((fastest, point) => (point.value >
 /** Keeps both ends of `run` and the extremes of each time bucket, so that no peak or gap is lost. */
 const downsampleRun = (run, bucketMs) => {
   const getBucketIndex = (point) => Math.floor(point.plotMs / bucketMs);
-  const buckets = groupNeighbours(run, (previous, point) => getBucketIndex(previous) === getBucketIndex(point));
+  const buckets = groupAdjacent(run, (previous, point) => getBucketIndex(previous) === getBucketIndex(point));
   const keptPoints = new Set([run[0], run.at(-1), ...buckets.map(findSlowest), ...buckets.map(findFastest)]);
   return [...keptPoints].sort((first, second) => first.at - second.at);
 };
@@ -49,7 +49,7 @@ export const buildRateChart = (events) => {
   const plotEndMs = Math.max(lastEvent.plotMs, 1);
   const minRate = Math.round(findSlowest(points).value);
   const maxRate = Math.round(findFastest(points).value);
-  const runs = groupNeighbours(points, (previous, point) => isSameRun(previous.at, point.at));
+  const runs = groupAdjacent(points, (previous, point) => isSameRun(previous.at, point.at));
 
   return {
     runs: runs.map((run) => downsampleRun(run, plotEndMs / BUCKET_COUNT)),

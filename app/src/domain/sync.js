@@ -15,6 +15,12 @@ export const getSyncStatus = (record) => {
   return record.rejection ? 'rejected' : 'pending';
 };
 
+/** Adds 'otherAccount' and 'signedOut' to `getSyncStatus`. In both cases the record's account may no longer exist. */
+export const getDisplayedSyncStatus = (record, account) => {
+  if (account.signedIn && record.owner && !isOwnedBy(record, account)) return 'otherAccount';
+  return account.isTokenRejected && record.syncState === 'synced' ? 'signedOut' : getSyncStatus(record);
+};
+
 /** Returns the records to upload for `owner`. The fewest failures come first, so that one failing record blocks no other. */
 export const listUploadQueue = (records, owner) =>
   records
@@ -56,6 +62,6 @@ export const getUploadFailureChange = (record, uploadedRecord, rejection) =>
 
 /** Queues a rejected record again. An `updatedAt` written by a clock that was ahead is reset to `nowMs`. */
 export const getRequeueChange = (record, nowMs) => {
-  const updatedAt = new Date(Math.min(nowMs, Date.parse(record.updatedAt))).toISOString();
+  const updatedAt = record.rejection?.field === 'updatedAt' ? new Date(nowMs).toISOString() : record.updatedAt;
   return { record: assignOwner({ ...record, updatedAt }, record.owner) };
 };

@@ -1,10 +1,10 @@
 /** Returns a function that runs asynchronous tasks one at a time, in call order, and returns each task's promise. */
 export const createSerialQueue = () => {
-  let tail = Promise.resolve();
+  let lastTaskPromise = Promise.resolve();
   return (task) => {
-    const result = tail.then(task);
+    const result = lastTaskPromise.then(task);
     // The caller receives a rejection through `result`.
-    tail = result.catch(() => {});
+    lastTaskPromise = result.catch(() => {});
     return result;
   };
 };

@@ -42,7 +42,13 @@ export const useClipPlayback = (audioFile) => {
     });
   }, [clipPlayer, lifecycle, runCommand, status]);
 
-  const handleStatus = (clipStatus) => (clipStatus.hasFinished ? stopPlayback() : setPositionSec(clipStatus.positionSec));
+  // The system can pause a clip, for example when headphones are disconnected.
+  const handleStatus = (clipStatus) => {
+    setPositionSec(clipStatus.positionSec ?? 0);
+    if (clipStatus.hasFinished) stopPlayback();
+    else if (clipStatus.hasFailed) runCommand(clipPlayer.stop, 'failed');
+    else if (clipStatus.positionSec > 0) setStatus(clipStatus.isPlaying ? 'playing' : 'paused');
+  };
 
   const togglePlayback = () => {
     if (status === 'playing') runCommand(clipPlayer.pause, 'paused');

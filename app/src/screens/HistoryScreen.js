@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import LoadingState from '../components/common/LoadingState';
 import Notice from '../components/common/Notice';
@@ -9,12 +10,14 @@ import ScreenHeader from '../components/common/ScreenHeader';
 import HistoryList from '../components/history/HistoryList';
 import { CONTENT_COLUMN, SPACING } from '../config/theme';
 import { formatCount } from '../helpers/format';
+import { selectIsSignedIn } from '../store/backup/accountSlice';
 import { selectHistoryStatus, selectUnreadableCount, selectVisibleRecords } from '../store/historySlice';
 import { loadHistory } from '../store/historyThunks';
 
 const HistoryScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const status = useSelector(selectHistoryStatus);
+  const isSignedIn = useSelector(selectIsSignedIn);
   const records = useSelector(selectVisibleRecords);
   const unreadableCount = useSelector(selectUnreadableCount);
 
@@ -44,7 +47,11 @@ const HistoryScreen = ({ navigation }) => {
         message="Two minutes of practice builds the rhythm. Saved sessions appear here."
         actionLabel="Open Training"
         onAction={() => navigation.navigate('Training')}
-      />
+      >
+        {!isSignedIn && (
+          <Button label="Sign in to restore sessions" variant="link" size="inline" onPress={() => navigation.navigate('Account')} />
+        )}
+      </EmptyState>
     );
   };
 

@@ -12,7 +12,7 @@ import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
 import LessonPlayer from '../components/training/LessonPlayer';
-import PractiseButton from '../components/training/PractiseButton';
+import PracticeButton from '../components/training/PracticeButton';
 import { LESSONS } from '../config/lessons';
 import { PROTOCOLS } from '../config/protocols';
 import { SPACING } from '../config/theme';
@@ -53,7 +53,7 @@ const LessonScreen = ({ navigation, route }) => {
       </ScreenBody>
       <ScreenFooter>
         <Columns>
-          <PractiseButton variant={isLastLesson ? 'primary' : 'secondary'} />
+          <PracticeButton variant={isLastLesson ? 'primary' : 'secondary'} />
           {!isLastLesson && <Button label="Next lesson" onPress={() => navigation.setParams({ lessonIndex: lessonIndex + 1 })} />}
         </Columns>
       </ScreenFooter>

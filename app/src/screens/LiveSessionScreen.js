@@ -5,11 +5,14 @@ import AedGuide from '../components/aed/AedGuide';
 import PracticeCallSheet from '../components/call/PracticeCallSheet';
 import FontScaleLimit from '../components/common/FontScaleLimit';
 import ScreenFrame from '../components/common/ScreenFrame';
+import TouchGuard from '../components/common/TouchGuard';
+import ActionButtons from '../components/live/ActionButtons';
 import CompressionPad from '../components/live/CompressionPad';
 import EndSheet from '../components/live/EndSheet';
 import GuidedPanel from '../components/live/GuidedPanel';
-import LiveControls from '../components/live/LiveControls';
+import InputModePicker from '../components/live/InputModePicker';
 import LiveHeader from '../components/live/LiveHeader';
+import LiveToolbar from '../components/live/LiveToolbar';
 import ProPanel from '../components/live/ProPanel';
 import RatioSheet from '../components/live/RatioSheet';
 import SessionCounters from '../components/live/SessionCounters';
@@ -51,7 +54,11 @@ const LiveSessionScreen = () => {
             <SessionCounters />
             {isProView ? <ProPanel /> : <GuidedPanel />}
             <CompressionPad />
-            <LiveControls onEnd={requestEnd} />
+            <TouchGuard style={styles.controls}>
+              <InputModePicker />
+              <ActionButtons />
+              <LiveToolbar onEnd={requestEnd} />
+            </TouchGuard>
           </View>
         </ScreenFrame>
       </FontScaleLimit>
@@ -61,6 +68,7 @@ const LiveSessionScreen = () => {
 
 const styles = StyleSheet.create({
   content: { ...CONTENT_COLUMN, flex: 1, gap: SPACING.sm },
+  controls: { gap: SPACING.sm },
 });
 
 export default LiveSessionScreen;

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/common/Button';
-import ConfirmSheet from '../components/common/ConfirmSheet';
 import IconButton from '../components/common/IconButton';
 import LoadingState from '../components/common/LoadingState';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
+import DeleteSessionSheet from '../components/session/DeleteSessionSheet';
 import NoteField from '../components/session/NoteField';
 import SessionReport from '../components/session/SessionReport';
 import UnsavedNoteSheet from '../components/session/UnsavedNoteSheet';
@@ -18,7 +18,7 @@ import { isNoteTooLong } from '../domain/note';
 import { useServices } from '../hooks/useServices';
 import { useSessionEvents } from '../hooks/useSessionEvents';
 import { selectRecord } from '../store/historySlice';
-import { deleteSession, saveNote } from '../store/historyThunks';
+import { saveNote } from '../store/historyThunks';
 import { shareHandoverSummary } from '../store/systemThunks';
 import { showToast } from '../store/toastSlice';
 
@@ -55,11 +55,6 @@ const SessionDetailScreen = ({ navigation, route }) => {
     }
   };
 
-  const confirmDelete = async () => {
-    setIsConfirmingDelete(false);
-    if (!(await dispatch(deleteSession(sessionId)))) dispatch(showToast('Could not delete this session. Please try again.'));
-  };
-
   const leaveScreen = () => navigation.dispatch(blockedAction);
 
   const unsavedNoteSheet = blockedAction && hasUnsavedNote && (
@@ -71,15 +66,7 @@ const SessionDetailScreen = ({ navigation, route }) => {
     />
   );
 
-  const deleteSheet = isConfirmingDelete && (
-    <ConfirmSheet
-      title="Delete this session?"
-      message={`It is removed from this phone${record.owner ? ' and from your backup' : ''}. This cannot be undone.`}
-      confirmLabel="Delete"
-      onConfirm={confirmDelete}
-      onCancel={() => setIsConfirmingDelete(false)}
-    />
-  );
+  const deleteSheet = isConfirmingDelete && <DeleteSessionSheet record={record} onClose={() => setIsConfirmingDelete(false)} />;
 
   const shareButton = (
     <IconButton

@@ -17,7 +17,7 @@ import { isNoteTooLong } from '../domain/note';
 import { listEvents } from '../domain/session/eventLog';
 import { summarizeSession } from '../domain/sessionRecord';
 import { liveActions, selectLiveSession } from '../store/live/liveSlice';
-import { discardLiveSession, saveSession } from '../store/live/liveThunks';
+import { discardLiveSession, restartSession, saveSession } from '../store/live/liveThunks';
 import { shareHandoverSummary } from '../store/systemThunks';
 
 const METRIC_KEYS = ['duration', 'compressions', 'cycles', 'averageRate', 'handsOn', 'shocks'];
@@ -54,6 +54,12 @@ const SummaryScreen = ({ navigation }) => {
         <SummaryHero record={record} />
         <MetricsCard record={record} events={events} metricKeys={METRIC_KEYS} />
         <RowGroup>
+          <ListRow
+            icon="rotate-ccw"
+            title={session.isPractice ? 'Practise again' : 'Restart CPR'}
+            subtitle="This session is saved first"
+            onPress={() => dispatch(restartSession())}
+          />
           {!session.isPractice && (
             <ListRow
               icon="heart"

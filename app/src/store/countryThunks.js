@@ -17,6 +17,8 @@ export const detectCountry =
     // Until a new fix arrives, the previous one is only the last known location.
     dispatch(updateDetection({ locationPermission, regionCode: locale.getRegionCode(), locatedCountry: null }));
 
+    // A failed check is not a denial, so the cache stays.
+    if (locationPermission === null) return;
     if (locationPermission !== 'granted') {
       dispatch(updateSettings({ detectedCountry: null }));
       return;

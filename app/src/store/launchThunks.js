@@ -1,7 +1,14 @@
 import { selectIsSignedIn } from './backup/accountSlice';
 import { requestBackup } from './backup/backupSlice';
 import { detectCountry, requestLocationPermission } from './countryThunks';
-import { completeLaunch, hydrateStore, selectIsHydrated, selectIsLaunchComplete, setForeground } from './lifecycleSlice';
+import {
+  completeLaunch,
+  hydrateStore,
+  selectHasReadFailed,
+  selectIsHydrated,
+  selectIsLaunchComplete,
+  setForeground,
+} from './lifecycleSlice';
 import { recoverSessions } from './live/recoveryThunks';
 import { updateSettings } from './settingsSlice';
 
@@ -25,7 +32,8 @@ export const loadStoredState =
     if (selectIsHydrated(getState())) return;
     const storedValues = await diagnostics.runGuarded('settings_read_failed', () => storage.readValues(['settings', 'account']));
     const [settings, account] = storedValues ?? [];
-    dispatch(hydrateStore({ settings, account, regionCode: locale.getRegionCode() }));
+    const hasReadFailed = storedValues === null;
+    dispatch(hydrateStore({ settings, account, hasReadFailed, regionCode: locale.getRegionCode() }));
   };
 
 /** Starts the work that no screen waits for. Dispatch it after the first screen has rendered. */
@@ -39,7 +47,8 @@ export const startBackgroundTasks = () => (dispatch, getState, services) => {
   network.subscribeToReconnect(() => dispatch(requestBackup()));
 
   // The iOS keychain survives a reinstall, so a token can outlive its account record.
-  if (!selectIsSignedIn(getState())) diagnostics.runGuarded('token_store_failed', tokenStore.removeToken);
+  const isSignedOut = !selectIsSignedIn(getState()) && !selectHasReadFailed(getState());
+  if (isSignedOut) diagnostics.runGuarded('token_store_failed', tokenStore.removeToken);
 
   dispatch(recoverSessions());
   dispatch(handleLifecycleChange(true));

@@ -2,10 +2,11 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const lifecycleSlice = createSlice({
   name: 'lifecycle',
-  initialState: { isHydrated: false, isLaunchComplete: false, isForeground: true },
+  initialState: { isHydrated: false, hasReadFailed: false, isLaunchComplete: false, isForeground: true },
   reducers: {
-    /** The payload is `{ settings, account, regionCode }`. Each slice takes its own part. */
-    hydrateStore(state) {
+    /** The payload is `{ settings, account, hasReadFailed, regionCode }`. Each slice takes its own part. */
+    hydrateStore(state, { payload }) {
+      state.hasReadFailed = payload.hasReadFailed;
       state.isHydrated = true;
     },
     completeLaunch(state) {
@@ -16,6 +17,7 @@ const lifecycleSlice = createSlice({
     },
   },
   selectors: {
+    selectHasReadFailed: (state) => state.hasReadFailed,
     selectIsHydrated: (state) => state.isHydrated,
     selectIsLaunchComplete: (state) => state.isLaunchComplete,
     selectIsForeground: (state) => state.isForeground,
@@ -24,4 +26,4 @@ const lifecycleSlice = createSlice({
 
 export const lifecycleReducer = lifecycleSlice.reducer;
 export const { hydrateStore, completeLaunch, setForeground } = lifecycleSlice.actions;
-export const { selectIsHydrated, selectIsLaunchComplete, selectIsForeground } = lifecycleSlice.selectors;
+export const { selectHasReadFailed, selectIsHydrated, selectIsLaunchComplete, selectIsForeground } = lifecycleSlice.selectors;

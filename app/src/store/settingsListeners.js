@@ -1,6 +1,6 @@
 import { PROMPTS } from '../config/prompts';
 import { createCue, CUE_PRIORITIES } from '../domain/session/cues';
-import { hydrateStore } from './lifecycleSlice';
+import { hydrateStore, selectHasReadFailed } from './lifecycleSlice';
 import { createChangeListener } from './listenerOptions';
 import { updateSettings } from './settingsSlice';
 import { showToast } from './toastSlice';
@@ -8,13 +8,16 @@ import { showToast } from './toastSlice';
 const PERSISTED_SLICES = ['settings', 'account'];
 const VOICE_SAMPLE_CUE = createCue({ line: PROMPTS.voiceSample, source: 'speech', priority: CUE_PRIORITIES.steps });
 
-const selectCanSendDiagnostics = ({ settings }) => settings.isDisclaimerAcknowledged && settings.diagnosticsOn;
+const selectCanSendDiagnostics = (state) =>
+  state.settings.isDisclaimerAcknowledged && state.settings.diagnosticsOn && !selectHasReadFailed(state);
 
 export const addSettingsListeners = (startListening, { diagnostics, storage, voice }) => {
   PERSISTED_SLICES.forEach((sliceName) =>
     startListening({
       predicate: (action, state, previousState) => state[sliceName] !== previousState[sliceName] && !hydrateStore.match(action),
       effect: async (_action, { dispatch, getState }) => {
+        // After a failed read, the slice holds defaults, which must not replace the stored settings.
+        if (sliceName === 'settings' && selectHasReadFailed(getState())) return;
         try {
           await storage.writeValue(sliceName, getState()[sliceName]);
         } catch {

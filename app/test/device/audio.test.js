@@ -42,6 +42,19 @@ it.each([
   expect(createAudioPlayer.mock.calls.map(([, options]) => options.keepAudioSessionActive)).toEqual([true]);
 });
 
+it.each([
+  ['beat', createBeatPlayer],
+  ['clip', createClipPlayer],
+])('pauses a stopped %s player that the system resumes after a call', (_playerName, createPlayer) => {
+  const player = createPlayer();
+  player.play({ audioFile: 'step-call' });
+  player.stop();
+
+  nativePlayer.addListener.mock.lastCall[1]({ playing: true });
+
+  expect(nativePlayer.pause).toHaveBeenCalledTimes(2);
+});
+
 describe('the beat player', () => {
   it('loops', () => {
     createBeatPlayer().play();
@@ -85,9 +98,9 @@ describe('the clip player', () => {
     const onStatus = jest.fn();
     createClipPlayer().play({ audioFile: 'step-call', rate: 1, onStatus });
 
-    nativePlayer.addListener.mock.lastCall[1]({ currentTime: 2.9, didJustFinish: true });
+    nativePlayer.addListener.mock.lastCall[1]({ currentTime: 2.9, playing: false, didJustFinish: true, error: null });
 
-    expect(onStatus).toHaveBeenCalledWith({ positionSec: 2.9, hasFinished: true });
+    expect(onStatus).toHaveBeenCalledWith({ positionSec: 2.9, isPlaying: false, hasFinished: true, hasFailed: false });
   });
 });
 

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { location } from '../../src/services/device/location';
+import { START_TIME_MS } from '../support/clock';
 import { waitForever } from '../support/phone';
 
 jest.mock('expo-location', () => ({
@@ -13,7 +14,7 @@ const BERN = { latitude: 46.9, longitude: 7.4 };
 
 beforeEach(() => {
   Location.getLastKnownPositionAsync.mockResolvedValue(null);
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords: BERN });
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: BERN, timestamp: START_TIME_MS });
 });
 
 it.each([
@@ -30,6 +31,12 @@ it('accepts a last known position of at most 2 minutes', async () => {
   await location.getCoordinates();
 
   expect(Location.getLastKnownPositionAsync).toHaveBeenCalledWith({ maxAge: 120000 });
+});
+
+it('rejects a fix that is over 30 minutes old', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: BERN, timestamp: START_TIME_MS - 1800001 });
+
+  expect(await location.getCoordinates()).toBeNull();
 });
 
 it('requests a coarse fix without a system dialog', async () => {

@@ -32,6 +32,10 @@ describe('calculateEventMetrics', () => {
     expect(calculateEventMetrics(EVENTS).longestPauseMs).toBe(7000);
   });
 
+  it('counts the time after the last compression as a pause', () => {
+    expect(calculateEventMetrics([...createCompressions([0, 500]), createEvent('end', 60500)]).longestPauseMs).toBe(60000);
+  });
+
   it('finds the first shock', () => {
     expect(calculateEventMetrics(EVENTS).firstShockMs).toBe(17000);
   });

@@ -57,9 +57,8 @@ export const createFakeClipPlayer = (voiceLog) => {
       player.isPlaying = true;
       let positionSec = 0;
       timer = setInterval(() => {
-        if (!player.isPlaying) return;
-        positionSec += (rate * CLIP_STATUS_INTERVAL_MS) / 1000;
-        onStatus({ positionSec, hasFinished: positionSec >= CLIP_MANIFEST[audioFile].durationSec });
+        if (player.isPlaying) positionSec += (rate * CLIP_STATUS_INTERVAL_MS) / 1000;
+        onStatus({ positionSec, isPlaying: player.isPlaying, hasFinished: positionSec >= CLIP_MANIFEST[audioFile].durationSec });
       }, CLIP_STATUS_INTERVAL_MS);
     },
     pause() {

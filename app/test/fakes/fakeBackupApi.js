@@ -88,6 +88,7 @@ export const createFakeBackupApi = (database = createFakeDatabase()) => {
     failure: null,
     failingMethod: null,
     listCalls: (method) => api.calls.filter((call) => call.method === method),
+    getLastIssuedToken: () => [...database.usersByToken.keys()].at(-1),
     listStoredSessions: (email) => [...database.usersByEmail.get(email).rows.values()].map((row) => row.payload),
   };
 

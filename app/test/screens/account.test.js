@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchSignedIn, openAccount, requestCode, submitCode } from '../support/accountScreen';
-import { advanceTime, launchApp, pressButton, pressButtons } from '../support/app';
+import { enterText, advanceTime, launchApp, pressButton, pressButtons } from '../support/app';
 import { buildSavedSession } from '../support/savedSession';
 
 describe('signing in', () => {
@@ -60,6 +60,14 @@ describe('signing in', () => {
       await submitCode(code);
 
       expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    });
+
+    it('replaces a wrong code with one pasted after it', async () => {
+      await submitCode('111111');
+
+      await enterText('Sign-in code', '111111482913');
+
+      expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('482913');
     });
 
     it('asks for a new code after too many tries', async () => {
@@ -132,6 +140,24 @@ describe('while signed in', () => {
     await pressButton('Back up now');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('no longer shows sessions as synced after a 401', async () => {
+    phone.backupApi.failure = { status: 401 };
+
+    await pressButtons('Back up now', 'Back', 'Back', 'History');
+
+    expect(screen.getByText('Signed out')).toBeOnTheScreen();
+  });
+
+  it('marks the sessions of the previous account after another signs in', async () => {
+    await pressButton('Sign out');
+    await requestCode('grace@example.com');
+    await submitCode();
+
+    await pressButtons('Back', 'Back', 'History');
+
+    expect(screen.getByText('Other account')).toBeOnTheScreen();
   });
 
   it('signs out while offline', async () => {

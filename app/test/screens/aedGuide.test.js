@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, pressButton, pressButtons } from '../support/app';
-import { launchSession, swipeHorizontally, tapPad } from '../support/liveScreen';
+import { waitForControls, launchSession, swipeHorizontally, tapPad } from '../support/liveScreen';
 import { listSpokenLines } from '../support/phone';
 
 const openGuideAtStep = (stepNumber) => pressButtons('AED arrived', ...Array(stepNumber - 1).fill('Next'));
@@ -54,6 +54,15 @@ describe('the steps', () => {
     expect(screen.getByText('Step 2 of 7')).toBeOnTheScreen();
   });
 
+  it('are reduced to two prompts in the Pro view', async () => {
+    const { device } = await launchSession({ settings: { defaultView: 'pro' } });
+
+    await openGuideAtStep(6);
+    await pressButton('Shock delivered');
+
+    expect(listSpokenLines(device)).toEqual(['Stand clear', 'Push again']);
+  });
+
   it('count compressions while the pads go on', async () => {
     await launchSession();
     await openGuideAtStep(3);
@@ -79,6 +88,7 @@ describe('standing clear', () => {
       const { device } = await launchSession();
       await tapPad({ tapCount: 5 });
       await openGuideAtStep(6);
+      await waitForControls();
 
       await pressButton(buttonName);
 
@@ -86,6 +96,15 @@ describe('standing clear', () => {
       expect(screen.getByText('0 / 30')).toBeOnTheScreen();
     }
   );
+
+  it('is not ended by the second tap of a double tap on Next', async () => {
+    const { device } = await launchSession();
+    await openGuideAtStep(5);
+
+    await pressButtons('Next', 'No shock advised');
+
+    expect(device.beatPlayer.isPlaying).toBe(false);
+  });
 
   it('also shows the restart prompt', async () => {
     await launchSession();

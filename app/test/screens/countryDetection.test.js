@@ -36,6 +36,15 @@ describe('the source of the country', () => {
     expectCountry('Germany', 'Last known location', '112');
   });
 
+  it('is the cache if the permission check fails', async () => {
+    const phone = createPhone({ settings: { detectedCountry: 'DE' } });
+    phone.device.location.getPermission = throwSimulatedError;
+
+    await renderApp(phone);
+
+    expectCountry('Germany', 'Last known location', '112');
+  });
+
   it('is the region, not the cache, if permission is denied', async () => {
     await launchApp({ regionCode: 'CH', settings: { detectedCountry: 'DE' } });
 

@@ -83,6 +83,16 @@ describe('Phone on chest', () => {
     });
   });
 
+  it('does not offer tap while timers run in the background', async () => {
+    const { device } = await launchSensorSession();
+    await replayTrace(device, { compressionCount: 3 });
+
+    await setForeground(device, false);
+    await advanceTime(9000);
+
+    expect(screen.queryByText('Switch to tap?')).not.toBeOnTheScreen();
+  });
+
   it('offers tap if the sensor is missing', async () => {
     const { device } = await launchSession();
     device.accelerometer.isAvailable = async () => false;

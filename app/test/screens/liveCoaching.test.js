@@ -26,7 +26,8 @@ describe('the opening steps', () => {
       'Call for help on speaker. Do as they say.',
       'Put both hands on the centre of the chest.',
       'Push hard and fast, with the beat.',
-      'Push deep. Five centimetres, or two inches.',
+      'Hands busy? Choose: count for me',
+      'Push five to six centimetres deep. At least two inches.',
       'Let the chest come all the way up.',
       'Keep going. Stay with the beat.',
     ]);
@@ -169,4 +170,12 @@ it('prompts two rescuers to swap after 2 minutes', async () => {
 
   expect(screen.getByText('Swap if you can')).toBeOnTheScreen();
   expect(listSpokenLines(device).at(-1)).toBe('Swap if you can');
+});
+
+it('suggests "Count for me" if nobody taps', async () => {
+  await launchSession();
+
+  await advanceTime(24000);
+
+  expect(screen.getByText('Hands busy?')).toBeOnTheScreen();
 });

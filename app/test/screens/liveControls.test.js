@@ -80,7 +80,7 @@ describe('End', () => {
     expect(screen.getByText('1 / 30')).toBeOnTheScreen();
   });
 
-  it('leaves nothing sounding', async () => {
+  it('stops the metronome and the voice', async () => {
     const { device } = await launchSession();
     await touchPad();
 

@@ -117,7 +117,7 @@ it('says when a deletion from another phone discards an unsaved note', async () 
   const { backupApi, device } = await launchSignedIn({ sessions: [session] });
   await pressButtons('History', 'Adult');
   await enterText(NOTE_LABEL, 'Edited');
-  await backupApi.putSession(device.tokenStore.token, {
+  await backupApi.putSession(backupApi.getLastIssuedToken(), {
     ...session,
     record: editSessionRecord(session.record, { deleted: true }, Date.now()),
   });

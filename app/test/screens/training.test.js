@@ -60,6 +60,14 @@ describe('lesson audio', () => {
     expect(device.clipPlayer.isPlaying).toBe(false);
   });
 
+  it('offers Play after the system pauses it', async () => {
+    device.clipPlayer.isPlaying = false;
+
+    await advanceTime(500);
+
+    expect(screen.getByRole('button', { name: 'Play audio' })).toBeOnTheScreen();
+  });
+
   it('pauses in the background', async () => {
     await setForeground(device, false);
 

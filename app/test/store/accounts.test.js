@@ -2,6 +2,7 @@ import { selectIsSignedIn } from '../../src/store/backup/accountSlice';
 import { signOut } from '../../src/store/backup/accountThunks';
 import { requestBackup } from '../../src/store/backup/backupSlice';
 import { saveNote } from '../../src/store/historyThunks';
+import { acknowledgeDisclaimer } from '../../src/store/launchThunks';
 import { EMAIL } from '../fakes/fakeBackupApi';
 import { installFakeClock } from '../support/clock';
 import { createPhone, restartPhone, throwSimulatedError } from '../support/phone';
@@ -45,6 +46,20 @@ describe('an edit made while signed out', () => {
     expect(phone.backupApi.listStoredSessions(OTHER_EMAIL)).toEqual([]);
   });
 
+  it('is not uploaded with the token of another account whose record could not be stored', async () => {
+    phone.backupApi.failingMethod = 'putSession';
+    phone.backupApi.failure = {};
+    await phone.signInAs(EMAIL);
+    phone.device.keyValueStorage.isWriteFailing = true;
+    await phone.dispatch(signOut());
+    await phone.signInAs(OTHER_EMAIL);
+    phone.backupApi.failure = null;
+
+    await launchStore(restartPhone(phone));
+
+    expect(phone.backupApi.listStoredSessions(OTHER_EMAIL)).toEqual([]);
+  });
+
   it('is uploaded when its own account signs in again', async () => {
     await phone.signInAs(EMAIL);
 
@@ -54,7 +69,7 @@ describe('an edit made while signed out', () => {
 
 it('backs up again after the account was deleted on another phone and created anew', async () => {
   const phone = await launchWithBackup();
-  await phone.backupApi.deleteAccount(phone.device.tokenStore.token);
+  await phone.backupApi.deleteAccount(phone.backupApi.getLastIssuedToken());
   await phone.dispatch(requestBackup());
 
   await phone.signInAs(EMAIL);
@@ -64,7 +79,7 @@ it('backs up again after the account was deleted on another phone and created an
 
 it('revokes the token on sign-out', async () => {
   const phone = await launchWithBackup();
-  const { token } = phone.device.tokenStore;
+  const token = phone.backupApi.getLastIssuedToken();
 
   await phone.dispatch(signOut());
 
@@ -90,4 +105,25 @@ it('stays signed in if the token cannot be read', async () => {
   const phone = await launchStore(restartedPhone);
 
   expect(selectIsSignedIn(phone.getState())).toBe(true);
+});
+
+it('keeps the stored settings and the token after a failed read at launch', async () => {
+  const { device } = await launchWithBackup();
+  const restartedPhone = restartPhone({ device });
+  restartedPhone.device.keyValueStorage.isReadFailing = true;
+  const phone = await launchStore(restartedPhone);
+
+  await phone.dispatch(acknowledgeDisclaimer());
+
+  expect(phone.device.keyValueStorage.entries).toEqual(device.keyValueStorage.entries);
+  expect(phone.device.tokenStore.token).toBe(device.tokenStore.token);
+});
+
+it('uploads the other sessions if the events of one cannot be read', async () => {
+  const phone = await launchStore(createPhone({ sessions: [buildSavedSession(), buildSavedSession()] }));
+  jest.spyOn(phone.services.sessionRepository, 'readEvents').mockImplementationOnce(throwSimulatedError);
+
+  await phone.signInAs(EMAIL);
+
+  expect(phone.backupApi.listStoredSessions(EMAIL)).toHaveLength(1);
 });

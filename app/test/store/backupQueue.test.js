@@ -167,3 +167,14 @@ it('does not overwrite the backup with a session whose events are unreadable', a
 
   expect(countUploads()).toBe(0);
 });
+
+it('keeps an edit made with the clock behind when a rejected upload is retried', async () => {
+  jest.setSystemTime(Date.parse('2020-01-01T00:00:00Z'));
+  backupApi.failure = { status: 413 };
+  await editNote('Edited');
+  backupApi.failure = null;
+
+  await phone.dispatch(requestManualBackup());
+
+  expect(backupApi.listStoredSessions(EMAIL)).toMatchObject([{ note: 'Edited' }]);
+});

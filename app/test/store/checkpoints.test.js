@@ -99,15 +99,29 @@ describe.each([1, 2, 3])('a kill before each storage write of the session with s
   });
 });
 
-it('saves a session at the next launch if its save failed', async () => {
-  const phone = await launchStore(createPhone());
-  await phone.dispatch(startSession(ADULT_SETUP));
-  await tapRepeatedly(phone, 3);
-  await phone.dispatch(liveActions.endSession());
-  phone.device.keyValueStorage.isWriteFailing = true;
-  await phone.dispatch(restartSession());
+describe('a failed background save', () => {
+  let phone;
 
-  const restartedPhone = await launchStore(restartPhone(phone));
+  beforeEach(async () => {
+    phone = await launchStore(createPhone());
+    await phone.dispatch(startSession(ADULT_SETUP));
+    await tapRepeatedly(phone, 3);
+    await phone.dispatch(liveActions.endSession());
+    phone.device.keyValueStorage.isWriteFailing = true;
+    await phone.dispatch(restartSession());
+  });
 
-  expect(restartedPhone.listRecords()).toMatchObject([{ totalCompressions: 3 }]);
+  it('is completed by the next launch', async () => {
+    const restartedPhone = await launchStore(restartPhone(phone));
+
+    expect(restartedPhone.listRecords()).toMatchObject([{ totalCompressions: 3 }]);
+  });
+
+  it('is retried after storage recovers', async () => {
+    phone.device.keyValueStorage.isWriteFailing = false;
+
+    await jest.advanceTimersByTimeAsync(30000);
+
+    expect(phone.listRecords()).toMatchObject([{ totalCompressions: 3 }]);
+  });
 });

@@ -14,7 +14,10 @@ describe('storage in format version 1', () => {
   let phone;
 
   beforeEach(async () => {
-    const offlinePhone = createPhone({ storageEntries: Object.entries(STORAGE_FORMAT_1), token: 'token' });
+    const offlinePhone = createPhone({
+      storageEntries: Object.entries(STORAGE_FORMAT_1),
+      token: '22222222-2222-4222-8222-222222222222 token',
+    });
     offlinePhone.backupApi.failure = {};
     phone = await launchStore(offlinePhone);
   });

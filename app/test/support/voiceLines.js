@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { AED_STEPS, LIFT_PHONE_STEP } from '../../src/config/aedSteps';
+import { AED_STEPS, LIFT_PHONE_STEP, PADS_ATTACHED_STEP } from '../../src/config/aedSteps';
 import { LESSONS } from '../../src/config/lessons';
 import { PROMPTS, REMINDERS } from '../../src/config/prompts';
 import { PROTOCOLS } from '../../src/config/protocols';
@@ -9,6 +9,7 @@ export const SESSION_LINES = [
   ...Object.values(PROTOCOLS).flatMap((protocol) => [...protocol.steps, protocol.depthReminder]),
   ...Object.values(AED_STEPS).flat(),
   LIFT_PHONE_STEP,
+  PADS_ATTACHED_STEP,
   ...Object.values(PROMPTS).flatMap((prompt) => (prompt.brief ? [prompt, prompt.brief] : [prompt])),
   ...REMINDERS,
 ];

@@ -3,7 +3,7 @@ import { OUTPUT_DIRECTORY } from '../../paths.js';
 import { AppPage } from '../support/AppPage.js';
 import { test as appTest } from '../support/fixtures.js';
 
-const START_TIME_MS = Date.parse('2027-01-08T09:36:00Z');
+const START_TIME_MS = Date.parse('2027-01-07T09:36:00Z');
 const TOUCH_GUARD_MS = 500;
 const SETTLE_DURATION_MS = 300;
 

@@ -9,7 +9,7 @@ const END_EVENT = { at: 20000, type: 'end', value: null };
 
 const STORAGE_ENTRIES = [
   ...createSessionEntries(
-    { startedAt: '2027-01-08T08:12:00Z', cycleCount: 12, shockAfterCycle: 5, pauseAfterCycle: 9 },
+    { startedAt: '2027-01-07T08:12:00Z', cycleCount: 12, shockAfterCycle: 5, pauseAfterCycle: 9 },
     { ...SYNCED, syncState: 'pending' }
   ),
   ...createSessionEntries({ startedAt: '2027-01-06T18:20:00Z', ageGroup: 'infant', rescuers: 2, isPractice: true, cycleCount: 10 }, SYNCED),

@@ -5,10 +5,12 @@ test.beforeEach(({ app }) => app.launch());
 test('guided session', async ({ app, page }) => {
   await app.startSession();
   await app.capture('live-step-check');
-  await page.clock.fastForward(5000);
+  await page.clock.runFor(5000);
   await app.capture('live-step-call');
-  await page.clock.fastForward(5000);
+  await page.clock.runFor(5000);
   await app.capture('live-step-hands');
+  await page.clock.runFor(13000);
+  await app.capture('live-hands-busy');
   await app.tapAtRate(17);
   await app.capture('live-in-target');
   await app.press('Pause');
@@ -41,6 +43,9 @@ test('AED', async ({ app, page }) => {
   await app.press('Shock delivered');
   await app.capture('aed-7-resume');
   await app.press('Back to CPR');
+  await app.press('AED guide');
+  await app.capture('aed-reopened');
+  await app.press('Close AED guide');
   await app.press('Pro view');
   await app.tapAtRate(24, 108);
   await app.capture('live-pro');
@@ -56,7 +61,7 @@ test('AED', async ({ app, page }) => {
 test('infant with two rescuers', async ({ app, page }) => {
   await app.startSession({ ageGroup: 'Infant', rescuers: 'Two' });
   await app.press('Count for me', 'radio');
-  await page.clock.fastForward(10000);
+  await page.clock.runFor(10000);
   await app.capture('live-step-hands-infant');
   await page.clock.runFor(8500);
   await app.capture('live-count-for-me');

@@ -24,13 +24,13 @@ const HEADLINES = {
     icon: 'cloud-off',
     title: 'Backup failed',
     isWarning: true,
-    advice: 'Your sessions are safe on this phone. We will try again.',
+    advice: 'Nothing has been lost. We will try again.',
   },
   incomplete: {
     icon: 'cloud-off',
     title: 'Backup incomplete',
     isWarning: true,
-    advice: 'Open the sessions marked “Not backed up” in History to see why.',
+    advice: 'A session or a deletion is not backed up. Check History and this phone’s clock, then try again.',
   },
   idle: { icon: 'cloud-check-outline', title: 'Everything is backed up' },
 };
@@ -42,7 +42,8 @@ const BackupOverview = () => {
   const { lastBackupAt } = useSelector(selectSettings);
   const { status, restoredCount } = useSelector(selectBackup);
   const { totalCount, syncedCount, unsyncedCount, otherAccountCount } = useSelector(selectBackupCounts);
-  const { advice, ...headline } = HEADLINES[status === 'idle' && unsyncedCount > 0 ? 'incomplete' : status];
+  const isIncomplete = unsyncedCount > 0 || syncedCount < totalCount;
+  const { advice, ...headline } = HEADLINES[status === 'idle' && isIncomplete ? 'incomplete' : status];
 
   return (
     <>

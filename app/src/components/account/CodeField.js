@@ -14,6 +14,9 @@ const CodeField = ({ value, error, onChange, onSubmit }) => {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
+  // Typing or pasting after a rejected code starts a new one.
+  const removeRejectedCode = (text) => (error && value.length === CODE_LENGTH ? text.replace(value, '') : text);
+
   const renderBox = (_, index) => (
     <View key={index} style={[styles.box, isFocused && index === value.length && styles.activeBox, error && styles.invalidBox]}>
       <AppText variant="figure">{value[index]}</AppText>
@@ -35,7 +38,7 @@ const CodeField = ({ value, error, onChange, onSubmit }) => {
           value={value}
           style={[StyleSheet.absoluteFill, styles.input]}
           onBlur={() => setIsFocused(false)}
-          onChangeText={(text) => onChange(extractCode(text))}
+          onChangeText={(text) => onChange(extractCode(removeRejectedCode(text)))}
           onFocus={() => setIsFocused(true)}
           onSubmitEditing={onSubmit}
         />

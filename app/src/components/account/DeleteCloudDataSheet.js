@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { formatCount } from '../../helpers/format';
+import { useDispatch } from 'react-redux';
 import { deleteCloudData } from '../../store/backup/accountThunks';
-import { selectBackupCounts } from '../../store/backup/backupSlice';
 import { showToast } from '../../store/toastSlice';
 import ConfirmSheet from '../common/ConfirmSheet';
 import { getErrorMessage } from './errorMessages';
 
 const DeleteCloudDataSheet = ({ onClose }) => {
   const dispatch = useDispatch();
-  const { syncedCount } = useSelector(selectBackupCounts);
   const [isDeleting, setIsDeleting] = useState(false);
 
   const confirmDeletion = async () => {
@@ -26,7 +23,7 @@ const DeleteCloudDataSheet = ({ onClose }) => {
   return (
     <ConfirmSheet
       title="Delete all cloud data?"
-      message={`Your account and its ${formatCount(syncedCount, 'backed-up session')} are erased for good. The sessions on this phone stay.`}
+      message="Your account and all its backed-up sessions are erased for good. The sessions on this phone stay."
       confirmLabel="Delete cloud data"
       isBusy={isDeleting}
       onConfirm={confirmDeletion}

@@ -11,6 +11,7 @@ import Button from '../common/Button';
 import Columns from '../common/Columns';
 import Notice from '../common/Notice';
 import ScreenFooter from '../common/ScreenFooter';
+import TouchGuard from '../common/TouchGuard';
 import MiniPad from './MiniPad';
 import StandClearButton from './StandClearButton';
 
@@ -47,7 +48,9 @@ const AedGuideActions = ({ stepId, onMoveStep, onClose }) => {
       <Columns weights={[1, 2]}>
         <Button label="Back" variant="secondary" isDisabled={stepId === 'power'} onPress={() => onMoveStep(-1)} />
         {stepId === 'shock' ? (
-          <Button label="No shock advised" variant="secondary" onPress={() => recordDecision(false)} />
+          <TouchGuard>
+            <Button label="No shock advised" variant="secondary" onPress={() => recordDecision(false)} />
+          </TouchGuard>
         ) : (
           <Button label="Next" trailingIcon="arrow-right" onPress={() => onMoveStep(1)} />
         )}

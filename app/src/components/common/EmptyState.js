@@ -4,10 +4,11 @@ import Button from './Button';
 import StatusPanel from './StatusPanel';
 
 /** Fills the body of a screen that has nothing to show, and offers the next step. */
-const EmptyState = ({ actionLabel, onAction, ...panelProps }) => (
+const EmptyState = ({ actionLabel, onAction, children, ...panelProps }) => (
   <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
     <StatusPanel hasHalo {...panelProps} />
     <Button label={actionLabel} style={styles.action} onPress={onAction} />
+    {children}
   </ScrollView>
 );
 

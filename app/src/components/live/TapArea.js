@@ -26,7 +26,7 @@ const createPadGesture = ({ gestureId, clock, onPress }) => {
     });
 };
 
-/** Records a compression at each touch-down. Its label is constant, so the changing count never floods the screen reader. */
+/** Records a compression at each touch-down. Its label is constant, so the screen reader does not announce each change of the count. */
 const TapArea = ({ gestureId, style, children }) => {
   const dispatch = useDispatch();
   const { clock } = useServices();

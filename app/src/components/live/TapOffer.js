@@ -9,6 +9,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
 import Icon from '../common/Icon';
+import BeatPulse from './BeatPulse';
 
 const SENSOR_PROBLEMS = { missing: 'The motion sensor is not available.', slow: 'The motion sensor is too slow.' };
 
@@ -24,9 +25,11 @@ const TapOffer = ({ style }) => {
     <View style={[style, styles.panel]}>
       <View style={styles.message}>
         {!isCompact && <Icon name="smartphone" size={44} color="warning" />}
-        <AppText role="heading" variant="title">
-          Switch to tap?
-        </AppText>
+        <BeatPulse peakScale={1.12}>
+          <AppText role="heading" variant="title">
+            Switch to tap?
+          </AppText>
+        </BeatPulse>
         <AppText color="textMuted" isCentered>
           {`${reason}\nKeep pushing with the beat.`}
         </AppText>

@@ -3,7 +3,7 @@ import { RADII, SPACING } from '../../config/theme';
 import { TARGET_RATE } from '../../domain/rate';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
-import PractiseButton from './PractiseButton';
+import PracticeButton from './PracticeButton';
 
 const listFacts = ({ depthText, compressionsPerCycle1, compressionsPerCycle2, breaths }) => [
   { label: 'Depth', value: depthText },
@@ -36,7 +36,7 @@ const ProtocolCard = ({ protocol }) => {
           </View>
         ))}
       </View>
-      <PractiseButton icon="play" variant="onBrand" style={styles.button} />
+      <PracticeButton icon="play" variant="onBrand" style={styles.button} />
     </View>
   );
 };

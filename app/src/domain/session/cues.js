@@ -1,13 +1,17 @@
 import { PROMPTS } from '../../config/prompts';
 import { getAedStep, getRestartPromptCount } from './aedGuide';
 import { isGivingBreaths } from './cycles';
+import { shouldSuggestHandsFree } from './input';
 import { getReminder, getStep, isAtPushStep } from './narration';
 import { isPacePromptCurrent } from './pace';
 import { isInBreathBreak, isStandingClear } from './phase';
 import { getCompletedRoundCount, isAnalysisDue, isSwapDue } from './rounds';
-import { isAwaitingFirstPeak, shouldOfferTap } from './sensor';
+import { isAwaitingPlacement, shouldOfferTap } from './sensor';
 
 export const CUE_PRIORITIES = { steps: 1, pace: 2, breaths: 3, aed: 4 };
+
+/** The Pro view speaks only these steps of the AED Guide. */
+const PRO_AED_PROMPTS = { standClear: PROMPTS.standClear, resume: PROMPTS.pushAgain };
 
 /** `source` is 'clip' or 'speech'. Cues for the same `line` are distinct if their `occurrence` differs. */
 export const createCue = ({ line, source, priority, occurrence = 0 }) => ({
@@ -22,8 +26,12 @@ const createPromptCue = (session, prompt, priority, occurrence) => {
   return createCue({ line, source: 'speech', priority, occurrence });
 };
 
-const getAedStepCue = (session) =>
-  session.aedGuide && createCue({ line: getAedStep(session), source: 'clip', priority: CUE_PRIORITIES.aed });
+const getAedStepCue = (session) => {
+  const step = getAedStep(session);
+  if (step === null) return null;
+  if (session.viewMode === 'guided') return createCue({ line: step, source: 'clip', priority: CUE_PRIORITIES.aed });
+  return step.id in PRO_AED_PROMPTS && createPromptCue(session, PRO_AED_PROMPTS[step.id], CUE_PRIORITIES.aed, step.id);
+};
 
 const getRestartCue = (session) => {
   const promptCount = getRestartPromptCount(session);
@@ -53,10 +61,13 @@ const getNarrationCue = (session) => {
 const getPhonePlacementCue = (session) =>
   session.viewMode === 'guided' &&
   isAtPushStep(session) &&
-  isAwaitingFirstPeak(session) &&
+  isAwaitingPlacement(session) &&
   createPromptCue(session, PROMPTS.placePhone, CUE_PRIORITIES.steps);
 
 const getTapOfferCue = (session) => shouldOfferTap(session) && createPromptCue(session, PROMPTS.switchToTap, CUE_PRIORITIES.steps);
+
+const getHandsFreeCue = (session) =>
+  shouldSuggestHandsFree(session) && !session.hasAed && createPromptCue(session, PROMPTS.suggestHandsFree, CUE_PRIORITIES.steps);
 
 const STAND_CLEAR_RULES = [getAedStepCue, getRestartCue];
 const CPR_RULES = [
@@ -68,6 +79,7 @@ const CPR_RULES = [
   getNarrationCue,
   getPhonePlacementCue,
   getTapOfferCue,
+  getHandsFreeCue,
 ];
 
 const listCues = (session) => {

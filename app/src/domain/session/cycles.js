@@ -37,8 +37,8 @@ export const startCycle = (session, cycleCompressions = 0) => ({
 });
 
 const completeCycle = (session) => {
-  const completed = logEvent(session, 'cycle_end');
-  return session.isHandsOnly ? startCycle(completed) : { ...completed, breathBreak: { elapsedMs: 0, runLength: 0 } };
+  const nextSession = logEvent(session, 'cycle_end');
+  return session.isHandsOnly ? startCycle(nextSession) : { ...nextSession, breathBreak: { elapsedMs: 0, runLength: 0 } };
 };
 
 const addCompressionToBreathBreak = (session) => {
@@ -49,8 +49,8 @@ const addCompressionToBreathBreak = (session) => {
 
 export const addCompressionToCycle = (session) => {
   if (isInBreathBreak(session)) return addCompressionToBreathBreak(session);
-  const counted = { ...session, cycleCompressions: session.cycleCompressions + 1 };
-  return counted.cycleCompressions === session.cycleTarget ? completeCycle(counted) : counted;
+  const nextSession = { ...session, cycleCompressions: session.cycleCompressions + 1 };
+  return nextSession.cycleCompressions === session.cycleTarget ? completeCycle(nextSession) : nextSession;
 };
 
 /** On timeout, a run of compressions that is still in progress carries over into the next cycle. */
@@ -66,6 +66,6 @@ export const advanceBreathBreak = (session, elapsedMs) => {
 export const confirmBreaths = (session) => (canConfirmBreaths(session) ? startCycle(logEvent(session, 'breaths_done')) : session);
 
 export const setHandsOnly = (session, isHandsOnly) => {
-  const updated = { ...session, isHandsOnly };
-  return isHandsOnly && isInBreathBreak(session) ? startCycle(updated, session.breathBreak.runLength) : updated;
+  const nextSession = { ...session, isHandsOnly };
+  return isHandsOnly && isInBreathBreak(session) ? startCycle(nextSession, session.breathBreak.runLength) : nextSession;
 };

@@ -3,7 +3,7 @@ import { expireRateWindow } from '../rate';
 import { advanceAedGuide } from './aedGuide';
 import { advanceBreathBreak } from './cycles';
 import { recordBeat } from './input';
-import { advanceNarration } from './narration';
+import { advanceNarration, getStepIndex, showStep } from './narration';
 import { isPaused, isRunning, isStandingClear } from './phase';
 import { advanceSensorIdleTime, resetSensorIdleTime } from './sensor';
 
@@ -29,11 +29,11 @@ const advanceTimers = (session, offsetMs) => {
   return advanceNarration(next, elapsedMs);
 };
 
-/** Neither beats nor sensor samples were observed during a suspension, so it adds no counts and no sensor idle time. */
-const skipSuspension = (session, offsetMs) => ({
-  ...resetSensorIdleTime(advanceTimers(session, offsetMs)),
-  nextBeatIndex: Math.floor((offsetMs - session.beatOriginMs) / BEAT_INTERVAL_MS) + 1,
-});
+/** Nothing was counted, sensed or shown during a suspension, so it adds no counts or sensor idle time, and skips no opening step. */
+const skipSuspension = (session, offsetMs) => {
+  const nextBeatIndex = Math.floor((offsetMs - session.beatOriginMs) / BEAT_INTERVAL_MS) + 1;
+  return { ...showStep(resetSensorIdleTime(advanceTimers(session, offsetMs)), getStepIndex(session)), nextBeatIndex };
+};
 
 /** Applies every beat and deadline up to `offsetMs`. All other session rules act at the offset that this function reached. */
 export const advanceSession = (session, offsetMs) => {

@@ -1,12 +1,11 @@
-import { createAudioPlayer } from 'expo-audio';
+import { createGuardedPlayer } from './audioPlayer';
 
 /** Returns the player of the looping metronome track. */
 export const createBeatPlayer = () => {
   let player = null;
 
   const getPlayer = () => {
-    // Without keepAudioSessionActive, iOS deactivates the audio session on pause, which cuts off speech.
-    player ??= createAudioPlayer(require('../../../assets/audio/metronome.wav'), { keepAudioSessionActive: true });
+    player ??= createGuardedPlayer({ source: require('../../../assets/audio/metronome.wav') });
     return player;
   };
 
@@ -16,21 +15,24 @@ export const createBeatPlayer = () => {
     },
 
     play() {
-      getPlayer().loop = true;
+      getPlayer().native.loop = true;
       getPlayer().play();
     },
 
     /** Also rewinds, so that the next `play` starts on a beat. */
     async stop() {
       getPlayer().pause();
-      await getPlayer().seekTo(0, 0, 0);
+      await getPlayer().native.seekTo(0, 0, 0);
     },
 
     setVolume(volume) {
-      getPlayer().volume = volume;
+      getPlayer().native.volume = volume;
     },
 
     /** Returns the position in the track, or null if it is not playing. */
-    getPositionMs: () => (getPlayer().playing ? getPlayer().currentTime * 1000 : null),
+    getPositionMs() {
+      const { native } = getPlayer();
+      return native.playing ? native.currentTime * 1000 : null;
+    },
   };
 };

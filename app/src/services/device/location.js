@@ -5,6 +5,9 @@ const LAST_KNOWN_MAX_AGE_MS = 120000;
 const LAST_KNOWN_TIMEOUT_MS = 2000;
 const FIX_TIMEOUT_MS = 15000;
 
+// The system can answer a request from its cache. The limit is wide, because the phone's clock can differ from the fix's.
+const MAX_POSITION_AGE_MS = 1800000;
+
 /** Returns 'granted', 'denied' (the app may ask) or 'blocked' (only the system settings can grant it). */
 const parsePermission = ({ granted, canAskAgain }) => {
   if (granted) return 'granted';
@@ -20,11 +23,11 @@ const requestPosition = () =>
 export const location = {
   getPermission: async () => parsePermission(await Location.getForegroundPermissionsAsync()),
 
-  requestPermission: async () => parsePermission(await Location.requestForegroundPermissionsAsync()),
+  requestPermission: () => Location.requestForegroundPermissionsAsync(),
 
-  /** Resolves with the current `{ latitude, longitude }`, or with null on timeout. */
+  /** Resolves with the current `{ latitude, longitude }`, or with null if there is no recent position. */
   async getCoordinates() {
     const position = (await getRecentPosition()) ?? (await requestPosition());
-    return position?.coords ?? null;
+    return position && Date.now() - position.timestamp <= MAX_POSITION_AGE_MS ? position.coords : null;
   },
 };

@@ -8,8 +8,8 @@ export const createLinePlayer = ({ clipPlayer, diagnostics, speech }) => {
   const stopSpeech = () => diagnostics.runGuarded('speech_failed', speech.stop);
 
   const playClip = ({ line, rate, onEnd }) => {
-    const onStatus = ({ hasFinished }) => {
-      if (hasFinished) onEnd();
+    const onStatus = ({ hasFinished, hasFailed }) => {
+      if (hasFinished || hasFailed) onEnd();
     };
     diagnostics.runGuarded('voice_clip_failed', () => clipPlayer.play({ audioFile: line.audioFile, rate, onStatus }));
     return () => diagnostics.runGuarded('voice_clip_failed', clipPlayer.stop);

@@ -7,30 +7,30 @@ export const getLineTimeoutMs = ({ line, rate }) => BASE_TIMEOUT_MS + (line.spee
 /** Returns the app's only voice. It plays one cue at a time, and a cue interrupts and drops all cues of a lower priority. */
 export const createVoiceQueue = ({ playLine }) => {
   let pendingCues = [];
-  let current = null;
+  let currentPlayback = null;
 
   const stopCurrentCue = () => {
-    const { timer, stopLine } = current;
-    current = null;
+    const { timer, stopLine } = currentPlayback;
+    currentPlayback = null;
     clearTimeout(timer);
     stopLine();
   };
 
   const playNextCue = () => {
-    if (current || pendingCues.length === 0) return;
+    if (currentPlayback || pendingCues.length === 0) return;
     const cue = pendingCues.shift();
     const onEnd = () => {
-      if (current?.cue !== cue) return;
+      if (currentPlayback?.cue !== cue) return;
       stopCurrentCue();
       playNextCue();
     };
-    current = { cue, timer: setTimeout(onEnd, getLineTimeoutMs(cue)), stopLine: playLine({ ...cue, onEnd }) };
+    currentPlayback = { cue, timer: setTimeout(onEnd, getLineTimeoutMs(cue)), stopLine: playLine({ ...cue, onEnd }) };
   };
 
   return {
     enqueueCue(cue, rate) {
       pendingCues = [...pendingCues.filter((pendingCue) => pendingCue.priority >= cue.priority), { ...cue, rate }];
-      if (current && current.cue.priority < cue.priority) stopCurrentCue();
+      if (currentPlayback && currentPlayback.cue.priority < cue.priority) stopCurrentCue();
       playNextCue();
     },
 
@@ -38,7 +38,7 @@ export const createVoiceQueue = ({ playLine }) => {
     cancelCues(cues) {
       const isCancelled = ({ key }) => cues.some((cue) => cue.key === key);
       pendingCues = pendingCues.filter((pendingCue) => !isCancelled(pendingCue));
-      if (current && isCancelled(current.cue)) stopCurrentCue();
+      if (currentPlayback && isCancelled(currentPlayback.cue)) stopCurrentCue();
       playNextCue();
     },
   };

@@ -2,7 +2,8 @@ import { getOwnerChange, isOwnedBy } from '../../domain/sync';
 import { selectAllRecords } from '../historySlice';
 import { changeExistingSession, loadHistory } from '../historyThunks';
 import { updateSettings } from '../settingsSlice';
-import { clearAccount, expireAccount, selectOwner, setAccount } from './accountSlice';
+import { clearAccount, expireAccount, selectAccount, selectOwner, setAccount } from './accountSlice';
+import { readUserToken, writeUserToken } from './storedToken';
 
 /** Rejects with an ApiError. */
 export const requestSignInCode =
@@ -15,7 +16,7 @@ export const signIn =
   ({ email, code }) =>
   async (dispatch, _getState, { backupApi, tokenStore }) => {
     const { token, userId } = await backupApi.verifyCode(email, code);
-    await tokenStore.writeToken(token);
+    await writeUserToken(tokenStore, { userId, token });
     dispatch(updateSettings({ lastBackupAt: null }));
     dispatch(setAccount({ userId, email }));
   };
@@ -23,8 +24,8 @@ export const signIn =
 /** Also works offline. The server then keeps the token until it expires, but the phone no longer has it. */
 export const signOut =
   () =>
-  async (dispatch, _getState, { backupApi, diagnostics, tokenStore }) => {
-    const token = await diagnostics.runGuarded('token_store_failed', tokenStore.readToken);
+  async (dispatch, getState, { backupApi, diagnostics, tokenStore }) => {
+    const token = await diagnostics.runGuarded('token_store_failed', () => readUserToken(tokenStore, selectAccount(getState()).userId));
     dispatch(clearAccount());
     await diagnostics.runGuarded('sign_out_failed', () => backupApi.revokeToken(token));
   };
@@ -35,7 +36,7 @@ export const deleteCloudData =
   async (dispatch, getState, { backupApi, diagnostics, tokenStore }) => {
     const owner = selectOwner(getState());
     try {
-      await backupApi.deleteAccount(await tokenStore.readToken());
+      await backupApi.deleteAccount(await readUserToken(tokenStore, owner.userId));
     } catch (error) {
       if (error.isUnauthorized) dispatch(expireAccount());
       throw error;

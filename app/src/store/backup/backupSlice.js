@@ -1,6 +1,6 @@
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import { isClaimableBy, isOwnedBy } from '../../domain/sync';
-import { selectAllRecords } from '../historySlice';
+import { selectAllRecords, selectUnreadableCount } from '../historySlice';
 import { selectOwner } from './accountSlice';
 
 /** Starts a backup run as soon as one is allowed. */
@@ -27,14 +27,17 @@ export const { startBackupRun, countRestoredSession, finishBackupRun } = backupS
 export const selectBackup = (state) => state.backup;
 
 /** Counts the phone's sessions for the signed-in account. `unsyncedCount` includes deletions that are still to be uploaded. */
-export const selectBackupCounts = createSelector([selectAllRecords, selectOwner], (records, owner) => {
-  const accountRecords = owner ? records.filter((record) => isOwnedBy(record, owner) || isClaimableBy(record, owner)) : [];
-  const countVisible = (someRecords) => someRecords.filter((record) => !record.deleted).length;
-  const syncedCount = accountRecords.filter((record) => record.syncState === 'synced').length;
-  return {
-    totalCount: countVisible(accountRecords),
-    syncedCount,
-    unsyncedCount: accountRecords.length - syncedCount,
-    otherAccountCount: countVisible(records) - countVisible(accountRecords),
-  };
-});
+export const selectBackupCounts = createSelector(
+  [selectAllRecords, selectOwner, selectUnreadableCount],
+  (records, owner, unreadableCount) => {
+    const accountRecords = owner ? records.filter((record) => isOwnedBy(record, owner) || isClaimableBy(record, owner)) : [];
+    const countVisible = (someRecords) => someRecords.filter((record) => !record.deleted).length;
+    const syncedCount = accountRecords.filter((record) => record.syncState === 'synced').length;
+    return {
+      totalCount: countVisible(accountRecords) + unreadableCount,
+      syncedCount,
+      unsyncedCount: accountRecords.length - syncedCount,
+      otherAccountCount: countVisible(records) - countVisible(accountRecords),
+    };
+  }
+);

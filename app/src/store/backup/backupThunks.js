@@ -3,14 +3,16 @@ import { selectAllRecords, selectHistoryStatus } from '../historySlice';
 import { changeExistingSession, loadHistory } from '../historyThunks';
 import { updateSettings } from '../settingsSlice';
 import { expireAccount, selectOwner } from './accountSlice';
-import { finishBackupRun, requestBackup, startBackupRun } from './backupSlice';
+import { finishBackupRun, requestBackup, selectBackupCounts, startBackupRun } from './backupSlice';
 import { downloadSessions } from './download';
+import { readUserToken } from './storedToken';
 import { uploadSessions } from './upload';
 
 const syncSessions =
   (isCancelled) =>
   async (dispatch, getState, { tokenStore }) => {
-    const run = { owner: selectOwner(getState()), token: await tokenStore.readToken(), isCancelled };
+    const owner = selectOwner(getState());
+    const run = { owner, token: await readUserToken(tokenStore, owner.userId), isCancelled };
     if (isCancelled()) return;
     if (run.token === null) {
       dispatch(expireAccount());
@@ -26,7 +28,8 @@ const syncSessions =
       // A session whose upload keeps failing must not block the restore.
       await dispatch(downloadSessions(run));
     }
-    if (!isCancelled()) dispatch(updateSettings({ lastBackupAt: new Date().toISOString() }));
+    const isComplete = !isCancelled() && selectBackupCounts(getState()).unsyncedCount === 0;
+    if (isComplete) dispatch(updateSettings({ lastBackupAt: new Date().toISOString() }));
   };
 
 /** Uploads and then downloads, until `isCancelled()` returns true. Resolves with false if the run should be retried. */

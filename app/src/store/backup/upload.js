@@ -15,7 +15,7 @@ const claimLocalSessions =
 const uploadSession =
   (id, token) =>
   async (dispatch, getState, { backupApi, diagnostics, sessionRepository }) => {
-    const storedEvents = await sessionRepository.readEvents(id);
+    const storedEvents = await diagnostics.runGuarded('history_read_failed', () => sessionRepository.readEvents(id));
     const uploadedRecord = selectRecord(getState(), id);
     const events = uploadedRecord.deleted ? [] : storedEvents;
     const markFailed = (rejection) =>

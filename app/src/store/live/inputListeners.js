@@ -19,11 +19,16 @@ export const addInputListeners = (startListening, { compressionSensor, diagnosti
 
   startListening(
     createTaskListener(selectIsSensorNeeded, (dispatch) => {
-      dispatch(liveActions.resetSensorIdleTime());
-      return compressionSensor.start({
+      const setStatus = (status) => dispatch(liveActions.setSensorStatus(status));
+      const stopSensor = compressionSensor.start({
         onCompression: () => dispatch(liveActions.recordCompression('sensor')),
-        onStatus: (status) => dispatch(liveActions.setSensorStatus(status)),
+        onStatus: setStatus,
       });
+      setStatus('ok');
+      return () => {
+        stopSensor();
+        setStatus('stopped');
+      };
     })
   );
 

@@ -6,7 +6,7 @@ import { endSession, pauseSession, resumeSession, setViewMode } from '../../doma
 import { showStep } from '../../domain/session/narration';
 import { isPerformingCpr, isRunning } from '../../domain/session/phase';
 import { setRescuers } from '../../domain/session/rounds';
-import { dismissTapOffer, resetSensorIdleTime, setSensorStatus } from '../../domain/session/sensor';
+import { dismissTapOffer, setSensorStatus } from '../../domain/session/sensor';
 import { advanceSession, alignBeat } from '../../domain/session/time';
 
 /** Returns a reducer that advances a running session to the time of the action and then calls `applyRule(session, payload)`. */
@@ -60,7 +60,6 @@ const liveSlice = createSlice({
     setViewMode: createRuleReducer(setViewMode),
 
     dismissTapOffer: createRuleReducer(dismissTapOffer),
-    resetSensorIdleTime: createRuleReducer(resetSensorIdleTime),
     setSensorStatus: createRuleReducer(setSensorStatus),
 
     openAedGuide: createRuleReducer(openAedGuide),

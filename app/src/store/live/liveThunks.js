@@ -1,8 +1,10 @@
-import { createSession } from '../../domain/session/lifecycle';
-import { PUSH_STEP_INDEX } from '../../domain/session/narration';
+import { createFollowUpSession, createSession } from '../../domain/session/lifecycle';
 import { addToHistory } from '../historyThunks';
 import { selectSettings } from '../settingsSlice';
+import { showToast } from '../toastSlice';
 import { liveActions, selectIsSessionRunning, selectLiveSession } from './liveSlice';
+
+const SAVE_RETRY_INTERVAL_MS = 30000;
 
 /** Does nothing if a session is running, so that a double tap starts one session. */
 export const startSession =
@@ -36,12 +38,20 @@ export const saveSession = (session) => async (dispatch) => {
   return isSaved;
 };
 
-/** Starts a new session for the same person at the push step, and saves the ended one in the background. */
-export const restartSession = () => (dispatch, getState) => {
-  const endedSession = selectLiveSession(getState());
-  if (endedSession.status !== 'ended') return;
-  dispatch(startSession(endedSession));
-  dispatch(liveActions.setInputMode(endedSession.inputMode));
-  dispatch(liveActions.showStep(PUSH_STEP_INDEX));
-  dispatch(saveSession(endedSession));
+/** Saves a session that no screen shows any more. It retries until the save succeeds, because the checkpoint may have failed too. */
+export const saveSessionInBackground = (session) => async (dispatch) => {
+  if (await dispatch(saveSession(session))) return;
+  dispatch(showToast('Could not save the last session yet. We will keep trying.'));
+  const timer = setInterval(async () => {
+    if (await dispatch(saveSession(session))) clearInterval(timer);
+  }, SAVE_RETRY_INTERVAL_MS);
 };
+
+export const restartSession =
+  () =>
+  (dispatch, getState, { createUuid }) => {
+    const endedSession = selectLiveSession(getState());
+    if (endedSession.status !== 'ended') return;
+    dispatch(liveActions.loadSession(createFollowUpSession(endedSession, { id: createUuid(), startedAt: new Date().toISOString() })));
+    dispatch(saveSessionInBackground(endedSession));
+  };

@@ -2,9 +2,10 @@ import { resumeAfterInterruption } from '../../domain/session/checkpoint';
 import { endSession, shouldDiscardSession } from '../../domain/session/lifecycle';
 import { isRunning } from '../../domain/session/phase';
 import { liveActions, selectInterruptedSession, selectLiveSession } from './liveSlice';
-import { discardSession, saveSession } from './liveThunks';
+import { discardSession, saveSessionInBackground } from './liveThunks';
 
-const archiveSession = (session) => (shouldDiscardSession(session) ? discardSession(session) : saveSession(endSession(session)));
+const archiveSession = (session) =>
+  shouldDiscardSession(session) ? discardSession(session) : saveSessionInBackground(endSession(session));
 
 const compareByStartTime = (first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt);
 

@@ -8,9 +8,13 @@ import {
   registerAedGuideTouch,
   showAedStep,
 } from '../../../src/domain/session/aedGuide';
+import { resumeAfterInterruption } from '../../../src/domain/session/checkpoint';
 import { listEvents } from '../../../src/domain/session/eventLog';
 import { pauseSession } from '../../../src/domain/session/lifecycle';
+import { isStandingClear } from '../../../src/domain/session/phase';
 import { isAnalysisDue, isSwapDue, setRescuers } from '../../../src/domain/session/rounds';
+import { isAwaitingPlacement } from '../../../src/domain/session/sensor';
+import { START_TIME_MS } from '../../support/clock';
 import { addCompressions, applyRule, buildSession, elapseTime } from '../../support/liveSession';
 
 const STAND_CLEAR = applyRule(showAedStep, AED_STEP_INDEXES.standClear);
@@ -21,7 +25,7 @@ const DELIVER_SHOCK = applyRule(recordShockDecision, { isShockDelivered: true })
 it.each([
   ['opening the guide twice', [closeAedGuide, openAedGuide], []],
   ['going back from "stand clear"', [STAND_CLEAR, SHOW_PADS], []],
-  ['closing from "stand clear"', [STAND_CLEAR, closeAedGuide], ['aed_analyse']],
+  ['closing from "stand clear"', [STAND_CLEAR, closeAedGuide], []],
   ['visiting the analysis twice', [SHOW_SHOCK, STAND_CLEAR, SHOW_SHOCK], ['aed_analyse']],
   ['two analyses with CPR between them', [SHOW_SHOCK, SHOW_PADS, elapseTime(120000), SHOW_SHOCK], ['aed_analyse', 'aed_analyse']],
   ['"No shock advised"', [SHOW_SHOCK, applyRule(recordShockDecision, { isShockDelivered: false })], ['aed_analyse']],
@@ -39,6 +43,23 @@ it('does not pass the shock step without a decision', () => {
 
 it('closes its last step after 10 s', () => {
   expect(buildSession([openAedGuide, SHOW_SHOCK, DELIVER_SHOCK, elapseTime(10000)]).aedGuide).toBeNull();
+});
+
+it('says to leave the pads on when it is reopened after an analysis', () => {
+  expect(getAedStep(buildSession([openAedGuide, SHOW_SHOCK, closeAedGuide, openAedGuide])).text).toBe('Leave the pads on');
+});
+
+it('asks for the phone to be put back after an analysis in sensor mode', () => {
+  expect(isAwaitingPlacement(buildSession([addCompressions(5), openAedGuide, SHOW_SHOCK, DELIVER_SHOCK], { inputMode: 'sensor' }))).toBe(
+    true
+  );
+});
+
+it.each([
+  [10000, true],
+  [31000, false],
+])('after a force-quit of %i ms, restores standing clear: %s', (gapMs, expected) => {
+  expect(isStandingClear(resumeAfterInterruption(buildSession([openAedGuide, STAND_CLEAR]), START_TIME_MS + gapMs))).toBe(expected);
 });
 
 it('postpones the restart prompt after a touch', () => {

@@ -30,7 +30,7 @@ describe('pace prompts', () => {
 it('defers a reminder until the breath break ends', () => {
   expect(listStartedLines([addCompressions(30)], [elapseTime(7000), confirmBreaths, elapseTime(100)])).toEqual([
     'Push again',
-    'Push deep. Five centimetres, or two inches.',
+    'Push five to six centimetres deep. At least two inches.',
   ]);
 });
 

@@ -3,7 +3,7 @@ import { setHandsOnly } from '../../../src/domain/session/cycles';
 import { listEvents } from '../../../src/domain/session/eventLog';
 import { recordCompression } from '../../../src/domain/session/input';
 import { pauseSession } from '../../../src/domain/session/lifecycle';
-import { PUSH_STEP_INDEX, showStep } from '../../../src/domain/session/narration';
+import { getStep, PUSH_STEP_INDEX, showStep } from '../../../src/domain/session/narration';
 import { dismissTapOffer, shouldOfferTap } from '../../../src/domain/session/sensor';
 import { alignBeat } from '../../../src/domain/session/time';
 import { addCompressions, applyRule, buildSession, elapseTime, skipTime } from '../../support/liveSession';
@@ -49,22 +49,29 @@ describe('"Switch to tap?"', () => {
   const isTapOfferedAfter = (steps) => shouldOfferTap(buildSession(steps, { inputMode: 'sensor' }));
 
   it.each([
-    ['4 s after a peak', [addCompressions(1), elapseTime(4000)]],
+    ['4 s after a peak', [addCompressions(2), elapseTime(4000)]],
     ['4 s into the push step', [elapseTime(18700)]],
-    ['again after a dismissal and a peak', [dismissTapOffer, addCompressions(1), elapseTime(4000)]],
+    ['again after a dismissal and a peak', [dismissTapOffer, addCompressions(2), elapseTime(4000)]],
   ])('appears %s', (_description, steps) => {
     expect(isTapOfferedAfter(steps)).toBe(true);
   });
 
   it.each([
-    ['3.9 s after a peak', [addCompressions(1), elapseTime(3900)]],
+    ['3.9 s after a peak', [addCompressions(2), elapseTime(3900)]],
     ['during the opening steps', [elapseTime(14000)]],
     ['during breaths', [addCompressions(30), elapseTime(9000)]],
     ['just after breaths', [addCompressions(30), elapseTime(11000)]],
-    ['during a pause', [addCompressions(1), pauseSession, elapseTime(9000)]],
-    ['while standing clear', [addCompressions(1), openAedGuide, applyRule(showAedStep, 3), elapseTime(9000)]],
-    ['after suspended timers', [addCompressions(1), skipTime(9000)]],
+    ['during a pause', [addCompressions(2), pauseSession, elapseTime(9000)]],
+    ['while standing clear', [addCompressions(2), openAedGuide, applyRule(showAedStep, 3), elapseTime(9000)]],
+    ['after suspended timers', [addCompressions(2), skipTime(9000)]],
   ])('does not appear %s', (_description, steps) => {
     expect(isTapOfferedAfter(steps)).toBe(false);
   });
+});
+
+it.each([
+  [1, 'check'],
+  [2, 'push'],
+])('shows, after %i sensor peaks, the %s step', (peakCount, expectedStepId) => {
+  expect(getStep(buildSession([addCompressions(peakCount)], { inputMode: 'sensor' })).id).toBe(expectedStepId);
 });

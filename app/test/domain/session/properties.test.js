@@ -105,7 +105,7 @@ it('speaks only AED lines while standing clear', () => {
   checkProperty((transitions) => {
     const cues = transitions.filter(({ after }) => isStandingClear(after)).flatMap(({ after }) => diffCues(null, after).startedCues);
 
-    expect(cues.filter((cue) => !/^(aed-(?!resume)|prompt-restart)/.test(cue.key))).toEqual([]);
+    expect(cues.filter((cue) => !/^(aed-(?!resume)|prompt-restart|prompt-stand-clear)/.test(cue.key))).toEqual([]);
   });
 });
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../common/Button';
 
-const PractiseButton = (buttonProps) => {
+const PracticeButton = (buttonProps) => {
   const navigation = useNavigation();
   return <Button label="Practise now" onPress={() => navigation.navigate('Setup', { isFromTraining: true })} {...buttonProps} />;
 };
 
-export default PractiseButton;
+export default PracticeButton;
