@@ -35,6 +35,6 @@ export const recordCompression = (session, source) => {
 
 /** Counts a metronome beat as a compression if the rescuer has been told to push. */
 export const recordBeat = (session) => {
-  const hasStartedPushing = isAtPushStep(session) || session.totals.compressionCount > 0;
+  const hasStartedPushing = isAtPushStep(session) || session.countsByMode.metronome > 0;
   return hasStartedPushing && !isGivingBreaths(session) ? recordCompression(session, 'metronome') : session;
 };

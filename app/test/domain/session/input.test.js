@@ -1,7 +1,7 @@
 import { openAedGuide, showAedStep } from '../../../src/domain/session/aedGuide';
 import { setHandsOnly } from '../../../src/domain/session/cycles';
 import { listEvents } from '../../../src/domain/session/eventLog';
-import { recordCompression } from '../../../src/domain/session/input';
+import { recordCompression, setInputMode } from '../../../src/domain/session/input';
 import { pauseSession } from '../../../src/domain/session/lifecycle';
 import { getStep, PUSH_STEP_INDEX, showStep } from '../../../src/domain/session/narration';
 import { dismissTapOffer, shouldOfferTap } from '../../../src/domain/session/sensor';
@@ -19,6 +19,12 @@ describe('counting the beat', () => {
     ['just after "Push again"', 37700, 31],
   ])('has, %s at %i ms, a count of %i', (_description, durationMs, expectedCount) => {
     expect(countBeats([elapseTime(durationMs)])).toBe(expectedCount);
+  });
+
+  it('does not start before the push step after a single sensor peak', () => {
+    const session = buildSession([addCompressions(1), applyRule(setInputMode, 'metronome'), elapseTime(5000)], { inputMode: 'sensor' });
+
+    expect(session.countsByMode.metronome).toBe(0);
   });
 
   it('adds no counts for time in the background', () => {
