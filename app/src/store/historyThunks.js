@@ -4,7 +4,7 @@ import { createSessionRecord, editSessionRecord } from '../domain/sessionRecord'
 import { getDeletionChange } from '../domain/sync';
 import { selectOwner } from './backup/accountSlice';
 import { requestBackup } from './backup/backupSlice';
-import { removeRecord, selectHistoryStatus, setAllRecords, setHistoryStatus, setRecord } from './historySlice';
+import { removeRecord, selectAllRecords, selectHistoryStatus, setAllRecords, setHistoryStatus, setRecord } from './historySlice';
 
 /** Reads the records once per launch. After that, `changeSession` keeps the slice current. */
 export const loadHistory =
@@ -26,6 +26,16 @@ export const changeSession =
 
 /** Like `changeSession`, but does nothing if the session no longer exists. */
 export const changeExistingSession = (id, getChange) => changeSession(id, (record) => record && getChange(record));
+
+/** Applies `getChange` to each loaded session for which `isMatch(record)` is true. A failed write is reported and does not reject. */
+export const changeMatchingSessions =
+  (isMatch, getChange) =>
+  (dispatch, getState, { diagnostics }) => {
+    const records = selectAllRecords(getState()).filter(isMatch);
+    return diagnostics.runGuarded('session_write_failed', () =>
+      Promise.all(records.map(({ id }) => dispatch(changeExistingSession(id, getChange))))
+    );
+  };
 
 /** Dispatches `changeThunk` and requests a backup. Resolves with false if the write failed. */
 const commitUserChange =

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
 import { RADII, SPACING } from '../../config/theme';
+import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
 import { createStylesHook } from '../../hooks/useTheme';
-import { selectPrimaryNumber, selectPrimaryServiceLabel } from '../../store/countrySlice';
-import { callNumber } from '../../store/systemThunks';
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 import Touchable from '../common/Touchable';
@@ -11,12 +9,10 @@ import Touchable from '../common/Touchable';
 /** Dials the primary emergency number, or calls `onRequestConfirmation` instead if it is given. */
 const CallBanner = ({ onRequestConfirmation }) => {
   const styles = useStyles();
-  const dispatch = useDispatch();
-  const number = useSelector(selectPrimaryNumber);
-  const serviceLabel = useSelector(selectPrimaryServiceLabel);
+  const { number, serviceLabel, dialNumber } = usePrimaryNumber();
 
   return (
-    <Touchable style={styles.banner} onPress={onRequestConfirmation ?? (() => dispatch(callNumber(number)))}>
+    <Touchable style={styles.banner} onPress={onRequestConfirmation ?? dialNumber}>
       <IconTile name="phone-call" size={50} color="danger" backgroundColor="onDanger" isRound />
       <View style={styles.titles}>
         <AppText variant="heading" color="onDanger">

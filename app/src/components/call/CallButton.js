@@ -1,18 +1,15 @@
-import { useDispatch, useSelector } from 'react-redux';
-import { selectPrimaryNumber } from '../../store/countrySlice';
-import { callNumber } from '../../store/systemThunks';
+import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
 import Button from '../common/Button';
 
 /** Dials the primary emergency number, or calls `onRequestConfirmation` instead if it is given. */
 const CallButton = ({ labelPrefix = 'Call', onRequestConfirmation, ...buttonProps }) => {
-  const dispatch = useDispatch();
-  const number = useSelector(selectPrimaryNumber);
+  const { number, dialNumber } = usePrimaryNumber();
   return (
     <Button
       label={`${labelPrefix} ${number}`}
       icon="phone"
       variant="danger"
-      onPress={onRequestConfirmation ?? (() => dispatch(callNumber(number)))}
+      onPress={onRequestConfirmation ?? dialNumber}
       {...buttonProps}
     />
   );

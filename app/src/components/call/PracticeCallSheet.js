@@ -1,15 +1,12 @@
-import { useDispatch, useSelector } from 'react-redux';
-import { selectPrimaryNumber } from '../../store/countrySlice';
-import { callNumber } from '../../store/systemThunks';
+import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
 import ConfirmSheet from '../common/ConfirmSheet';
 
 const PracticeCallSheet = ({ onClose }) => {
-  const dispatch = useDispatch();
-  const number = useSelector(selectPrimaryNumber);
+  const { number, dialNumber } = usePrimaryNumber();
 
   const confirmCall = () => {
     onClose();
-    dispatch(callNumber(number));
+    dialNumber();
   };
 
   return (

@@ -4,8 +4,9 @@ import { SERVICE_LABELS } from '../../config/countryLabels';
 import { getCardStyle, RADII, SPACING } from '../../config/theme';
 import { getSecondaryNumbers } from '../../domain/emergencyNumbers';
 import { useHasLargeText } from '../../hooks/useLayout';
+import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
 import { createStylesHook } from '../../hooks/useTheme';
-import { selectPrimaryNumber, selectPrimaryServiceLabel, selectResolvedCountry } from '../../store/countrySlice';
+import { selectResolvedCountry } from '../../store/countrySlice';
 import { callNumber } from '../../store/systemThunks';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
@@ -18,8 +19,7 @@ const EmergencyNumbers = () => {
   const dispatch = useDispatch();
   const hasLargeText = useHasLargeText();
   const { country } = useSelector(selectResolvedCountry);
-  const primaryNumber = useSelector(selectPrimaryNumber);
-  const primaryLabel = useSelector(selectPrimaryServiceLabel);
+  const { number: primaryNumber, serviceLabel: primaryLabel, dialNumber: dialPrimaryNumber } = usePrimaryNumber();
 
   const renderSecondaryButton = ({ service, number }) => (
     <Touchable
@@ -40,11 +40,7 @@ const EmergencyNumbers = () => {
 
   return (
     <View style={styles.grid}>
-      <Touchable
-        aria-label={`Call ${primaryLabel} ${primaryNumber}`}
-        style={[styles.card, styles.primaryCard]}
-        onPress={() => dispatch(callNumber(primaryNumber))}
-      >
+      <Touchable aria-label={`Call ${primaryLabel} ${primaryNumber}`} style={[styles.card, styles.primaryCard]} onPress={dialPrimaryNumber}>
         {!hasLargeText && <IconTile name="ambulance" color="dangerText" backgroundColor="dangerSoft" />}
         <View style={styles.primaryNumber}>
           <AppText variant="caption" weight="semiBold" color="textMuted">

@@ -48,17 +48,17 @@ export const showAedStep = (session, stepIndex) => {
 
 /** After the first analysis the AED is attached, so the guide opens one step before "stand clear". */
 export const openAedGuide = (session) => {
-  const withAed = session.hasAed ? session : { ...logEvent(session, 'aed_arrived'), hasAed: true, roundMs: 0 };
-  if (session.totals.analysisCount === 0) return showAedStep(withAed, AED_STEP_INDEXES.power);
-  return updateGuide(showAedStep(withAed, AED_STEP_INDEXES.pads), { isReopened: true });
+  const sessionWithAed = session.hasAed ? session : { ...logEvent(session, 'aed_arrived'), hasAed: true, roundMs: 0 };
+  if (session.totals.analysisCount === 0) return showAedStep(sessionWithAed, AED_STEP_INDEXES.power);
+  return updateGuide(showAedStep(sessionWithAed, AED_STEP_INDEXES.pads), { isReopened: true });
 };
 
 export const closeAedGuide = (session) => ({ ...(isStandingClear(session) ? restartCpr(session) : session), aedGuide: null });
 
 export const recordShockDecision = (session, { isShockDelivered }) => {
   if (!isAtAedStep(session, 'shock')) return session;
-  const logged = isShockDelivered ? logEvent(session, 'shock') : session;
-  return updateGuide(restartCpr(logged), { stepIndex: AED_STEP_INDEXES.resume, idleMs: 0, isShockLogged: isShockDelivered });
+  const nextSession = isShockDelivered ? logEvent(session, 'shock') : session;
+  return updateGuide(restartCpr(nextSession), { stepIndex: AED_STEP_INDEXES.resume, idleMs: 0, isShockLogged: isShockDelivered });
 };
 
 export const registerAedGuideTouch = (session) => (isStandingClear(session) ? updateGuide(session, { idleMs: 0 }) : session);

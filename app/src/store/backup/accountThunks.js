@@ -1,6 +1,5 @@
 import { getOwnerChange, isOwnedBy } from '../../domain/sync';
-import { selectAllRecords } from '../historySlice';
-import { changeExistingSession, loadHistory } from '../historyThunks';
+import { changeMatchingSessions, loadHistory } from '../historyThunks';
 import { updateSettings } from '../settingsSlice';
 import { clearAccount, expireAccount, selectAccount, selectOwner, setAccount } from './accountSlice';
 import { readUserToken, writeUserToken } from './storedToken';
@@ -44,7 +43,6 @@ export const deleteCloudData =
     dispatch(clearAccount());
 
     await dispatch(loadHistory());
-    const ownedRecords = selectAllRecords(getState()).filter((record) => isOwnedBy(record, owner));
-    const removeOwner = ({ id }) => dispatch(changeExistingSession(id, (record) => getOwnerChange(record, null)));
-    await diagnostics.runGuarded('session_write_failed', () => Promise.all(ownedRecords.map(removeOwner)));
+    const isOwned = (record) => isOwnedBy(record, owner);
+    await dispatch(changeMatchingSessions(isOwned, (record) => getOwnerChange(record, null)));
   };

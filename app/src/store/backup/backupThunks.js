@@ -1,6 +1,6 @@
 import { getRequeueChange, getSyncStatus } from '../../domain/sync';
-import { selectAllRecords, selectHistoryStatus } from '../historySlice';
-import { changeExistingSession, loadHistory } from '../historyThunks';
+import { selectHistoryStatus } from '../historySlice';
+import { changeMatchingSessions, loadHistory } from '../historyThunks';
 import { updateSettings } from '../settingsSlice';
 import { expireAccount, selectOwner } from './accountSlice';
 import { finishBackupRun, requestBackup, selectBackupCounts, startBackupRun } from './backupSlice';
@@ -50,11 +50,8 @@ export const runBackup =
   };
 
 /** Unlike an automatic run, a manual one also retries rejected sessions. */
-export const requestManualBackup =
-  () =>
-  async (dispatch, getState, { diagnostics }) => {
-    const rejectedRecords = selectAllRecords(getState()).filter((record) => getSyncStatus(record) === 'rejected');
-    const requeueSession = ({ id }) => dispatch(changeExistingSession(id, (record) => getRequeueChange(record, Date.now())));
-    await diagnostics.runGuarded('session_write_failed', () => Promise.all(rejectedRecords.map(requeueSession)));
-    dispatch(requestBackup());
-  };
+export const requestManualBackup = () => async (dispatch) => {
+  const isRejected = (record) => getSyncStatus(record) === 'rejected';
+  await dispatch(changeMatchingSessions(isRejected, (record) => getRequeueChange(record, Date.now())));
+  dispatch(requestBackup());
+};
