@@ -20,7 +20,7 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/test/{acceptance,screens,device}/**/*.test?(.${platform}).js`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setupPlatform.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setupLogger.js', '<rootDir>/test/support/setupPlatform.js'],
   transformIgnorePatterns,
   clearMocks: true,
 });
@@ -31,6 +31,7 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: ['<rootDir>/test/{api,config,domain,helpers,services,store}/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupLogger.js'],
       transform: { '\\.js$': 'babel-jest', '\\.(m4a|svg|wav)$': 'jest-expo/src/preset/assetFileTransformer' },
       transformIgnorePatterns,
     },

@@ -20,8 +20,8 @@ export const useClipPlayback = (audioFile) => {
       try {
         command();
         setStatus(nextStatus);
-      } catch {
-        diagnostics.reportFailure('voice_clip_failed');
+      } catch (error) {
+        diagnostics.reportError('voice_clip_failed', error);
         setStatus('failed');
       }
     },

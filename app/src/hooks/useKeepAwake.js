@@ -5,9 +5,9 @@ export const useKeepAwake = () => {
   const { diagnostics, keepAwake } = useServices();
 
   useEffect(() => {
-    diagnostics.runGuarded('keep_awake_failed', keepAwake.activate);
+    diagnostics.captureErrors('keep_awake_failed', keepAwake.activate);
     return () => {
-      diagnostics.runGuarded('keep_awake_failed', keepAwake.deactivate);
+      diagnostics.captureErrors('keep_awake_failed', keepAwake.deactivate);
     };
   }, [diagnostics, keepAwake]);
 };

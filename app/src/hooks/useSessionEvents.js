@@ -8,7 +8,7 @@ export const useSessionEvents = (sessionId) => {
 
   useEffect(() => {
     diagnostics
-      .runGuarded('history_read_failed', () => sessionRepository.readEvents(sessionId))
+      .captureErrors('history_read_failed', () => sessionRepository.readEvents(sessionId))
       .then((events) => setResult({ isLoading: false, events }));
   }, [diagnostics, sessionId, sessionRepository]);
 

@@ -21,7 +21,7 @@ const AppShell = () => {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorSchemeContext value={colorScheme}>
-          <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={() => diagnostics.reportFailure('render_failed')}>
+          <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
             <RootNavigator />
           </ErrorBoundary>
           <Toast />

@@ -22,7 +22,7 @@ export const createCompressionSensor = ({ accelerometer, diagnostics }) => ({
       if (detector.addSample(sample)) onCompression();
     };
 
-    diagnostics.runGuarded('sensor_failed', async () => {
+    diagnostics.captureErrors('sensor_failed', async () => {
       const isAvailable = await accelerometer.isAvailable();
       if (isAvailable && !isStopped) unsubscribe = accelerometer.subscribe(handleSample);
     });

@@ -1,12 +1,12 @@
-/** Returns the failure reporter. It sends a fixed code with `appInfo` and never the error itself, which could contain user data. */
-export const createDiagnostics = ({ backupApi, appInfo }) => {
-  const reportedCodes = new Set();
+/** Returns the error reporter. `logger` receives each error. The server receives only its code, because an error can contain user data. */
+export const createDiagnostics = ({ backupApi, appInfo, logger }) => {
+  const sentCodes = new Set();
   let isEnabled = false;
 
   /** Sends `code` at most once per launch. */
-  const reportFailure = async (code) => {
-    if (!isEnabled || reportedCodes.has(code)) return;
-    reportedCodes.add(code);
+  const sendCode = async (code) => {
+    if (!isEnabled || sentCodes.has(code)) return;
+    sentCodes.add(code);
     try {
       await backupApi?.sendDiagnostic({ code, ...appInfo });
     } catch {
@@ -14,19 +14,24 @@ export const createDiagnostics = ({ backupApi, appInfo }) => {
     }
   };
 
+  const reportError = (code, error) => {
+    logger.logError(code, error);
+    sendCode(code);
+  };
+
   return {
-    reportFailure,
+    reportError,
 
     setEnabled(value) {
       isEnabled = value;
     },
 
-    /** Runs `task` immediately and resolves with its result. If it throws or rejects, reports `failureCode` and resolves with null. */
-    async runGuarded(failureCode, task) {
+    /** Runs `task` immediately and resolves with its result. If it throws or rejects, reports the error as `code` and resolves with null. */
+    async captureErrors(code, task) {
       try {
         return await task();
-      } catch {
-        reportFailure(failureCode);
+      } catch (error) {
+        reportError(code, error);
         return null;
       }
     },

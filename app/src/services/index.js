@@ -11,7 +11,7 @@ import { createVoiceQueue } from './voice/voiceQueue';
 
 /** Returns the `services` prop of App: the adapters of `device` and the services built on them. `backupApi` is null in a build without a server. */
 export const createServices = ({ device, backupApi }) => {
-  const diagnostics = createDiagnostics({ backupApi, appInfo: device.appInfo });
+  const diagnostics = createDiagnostics({ backupApi, appInfo: device.appInfo, logger: device.logger });
   const storage = createVersionedStorage(device.keyValueStorage);
   const baseServices = { ...device, backupApi, diagnostics, storage };
 

@@ -4,7 +4,7 @@ const SILENT_FAILURE_COUNT = 3;
 
 /** Returns the metronome. The audio track makes the beats; the timer here is a watchdog, because an interruption raises no event. */
 export const createMetronome = ({ beatPlayer, diagnostics, lifecycle }) => {
-  const runGuarded = (task) => diagnostics.runGuarded('metronome_failed', task);
+  const captureErrors = (task) => diagnostics.captureErrors('metronome_failed', task);
 
   const readPositionMs = () => {
     try {
@@ -16,7 +16,7 @@ export const createMetronome = ({ beatPlayer, diagnostics, lifecycle }) => {
   };
 
   return {
-    setVolume: (volume) => runGuarded(() => beatPlayer.setVolume(volume)),
+    setVolume: (volume) => captureErrors(() => beatPlayer.setVolume(volume)),
 
     /** Starts the track and returns the stop function. After each check, `onStatus` receives `{ positionMs, isSilent }`. */
     start(onStatus) {
@@ -26,14 +26,14 @@ export const createMetronome = ({ beatPlayer, diagnostics, lifecycle }) => {
       const checkPlayback = () => {
         const positionMs = readPositionMs();
         failureCount = positionMs === null ? failureCount + 1 : 0;
-        if (positionMs === null) runGuarded(beatPlayer.play);
+        if (positionMs === null) captureErrors(beatPlayer.play);
 
         clearTimeout(timer);
         timer = setTimeout(checkPlayback, CHECK_DELAYS_MS[failureCount] ?? CHECK_DELAYS_MS.at(-1));
         onStatus({ positionMs, isSilent: failureCount >= SILENT_FAILURE_COUNT });
       };
 
-      runGuarded(beatPlayer.play);
+      captureErrors(beatPlayer.play);
       timer = setTimeout(checkPlayback, CHECK_DELAYS_MS[0]);
       const unsubscribe = lifecycle.subscribe((isForeground) => {
         if (isForeground) checkPlayback();
@@ -42,7 +42,7 @@ export const createMetronome = ({ beatPlayer, diagnostics, lifecycle }) => {
       return () => {
         clearTimeout(timer);
         unsubscribe();
-        runGuarded(beatPlayer.stop);
+        captureErrors(beatPlayer.stop);
       };
     },
   };

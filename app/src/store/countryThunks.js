@@ -13,7 +13,7 @@ const locateCountry = async (location) => {
 export const detectCountry =
   () =>
   async (dispatch, getState, { diagnostics, locale, location }) => {
-    const locationPermission = await diagnostics.runGuarded('location_failed', location.getPermission);
+    const locationPermission = await diagnostics.captureErrors('location_failed', location.getPermission);
     // Until a new fix arrives, the previous one is only the last known location.
     dispatch(updateDetection({ locationPermission, regionCode: locale.getRegionCode(), locatedCountry: null }));
 
@@ -24,7 +24,7 @@ export const detectCountry =
       return;
     }
 
-    const locatedCountry = await diagnostics.runGuarded('location_failed', () => locateCountry(location));
+    const locatedCountry = await diagnostics.captureErrors('location_failed', () => locateCountry(location));
     if (locatedCountry === null || selectLocationPermission(getState()) !== 'granted') return;
     dispatch(updateDetection({ locatedCountry }));
     dispatch(updateSettings({ detectedCountry: locatedCountry }));
@@ -33,7 +33,7 @@ export const detectCountry =
 export const requestLocationPermission =
   () =>
   async (dispatch, _getState, { diagnostics, location }) => {
-    await diagnostics.runGuarded('location_failed', location.requestPermission);
+    await diagnostics.captureErrors('location_failed', location.requestPermission);
     await dispatch(detectCountry());
   };
 
@@ -42,5 +42,5 @@ export const enableLocation =
   () =>
   (dispatch, getState, { diagnostics, linking }) =>
     selectLocationPermission(getState()) === 'blocked'
-      ? diagnostics.runGuarded('system_settings_failed', linking.openSystemSettings)
+      ? diagnostics.captureErrors('system_settings_failed', linking.openSystemSettings)
       : dispatch(requestLocationPermission());

@@ -12,7 +12,7 @@ export const loadHistory =
   async (dispatch, getState, { diagnostics, sessionRepository }) => {
     if (selectHistoryStatus(getState()) === 'loaded') return;
     dispatch(setHistoryStatus('loading'));
-    const result = await diagnostics.runGuarded('history_read_failed', sessionRepository.listRecords);
+    const result = await diagnostics.captureErrors('history_read_failed', sessionRepository.listRecords);
     dispatch(result ? setAllRecords(result) : setHistoryStatus('failed'));
   };
 
@@ -32,7 +32,7 @@ export const changeMatchingSessions =
   (isMatch, getChange) =>
   (dispatch, getState, { diagnostics }) => {
     const records = selectAllRecords(getState()).filter(isMatch);
-    return diagnostics.runGuarded('session_write_failed', () =>
+    return diagnostics.captureErrors('session_write_failed', () =>
       Promise.all(records.map(({ id }) => dispatch(changeExistingSession(id, getChange))))
     );
   };
@@ -43,8 +43,8 @@ const commitUserChange =
   async (dispatch, _getState, { diagnostics }) => {
     try {
       await dispatch(changeThunk);
-    } catch {
-      diagnostics.reportFailure('session_write_failed');
+    } catch (error) {
+      diagnostics.reportError('session_write_failed', error);
       return false;
     }
     dispatch(requestBackup());

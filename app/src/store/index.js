@@ -20,7 +20,7 @@ const createTimestampMiddleware = (clock) => () => (next) => (action) =>
   next({ ...action, meta: { ...action.meta, monotonicMs: clock.getMonotonicMs() } });
 
 export const createAppStore = (services) => {
-  const listenerMiddleware = createListenerMiddleware({ onError: () => services.diagnostics.reportFailure('listener_failed') });
+  const listenerMiddleware = createListenerMiddleware({ onError: (error) => services.diagnostics.reportError('listener_failed', error) });
   LISTENER_GROUPS.forEach((addListeners) => addListeners(listenerMiddleware.startListening, services));
 
   return configureStore({

@@ -13,9 +13,9 @@ import { recoverSessions } from './live/recoveryThunks';
 import { updateSettings } from './settingsSlice';
 
 const prepareAudio = ({ audioSession, beatPlayer, diagnostics, speech }) => {
-  diagnostics.runGuarded('audio_session_failed', audioSession.configure);
-  diagnostics.runGuarded('metronome_failed', beatPlayer.preload);
-  diagnostics.runGuarded('speech_failed', speech.startEngine);
+  diagnostics.captureErrors('audio_session_failed', audioSession.configure);
+  diagnostics.captureErrors('metronome_failed', beatPlayer.preload);
+  diagnostics.captureErrors('speech_failed', speech.startEngine);
 };
 
 const handleLifecycleChange = (isForeground) => (dispatch) => {
@@ -30,7 +30,7 @@ export const loadStoredState =
   () =>
   async (dispatch, getState, { diagnostics, locale, storage }) => {
     if (selectIsHydrated(getState())) return;
-    const storedValues = await diagnostics.runGuarded('settings_read_failed', () => storage.readValues(['settings', 'account']));
+    const storedValues = await diagnostics.captureErrors('settings_read_failed', () => storage.readValues(['settings', 'account']));
     const [settings, account] = storedValues ?? [];
     const hasReadFailed = storedValues === null;
     dispatch(hydrateStore({ settings, account, hasReadFailed, regionCode: locale.getRegionCode() }));
@@ -48,7 +48,7 @@ export const startBackgroundTasks = () => (dispatch, getState, services) => {
 
   // The iOS keychain survives a reinstall, so a token can outlive its account record.
   const isSignedOut = !selectIsSignedIn(getState()) && !selectHasReadFailed(getState());
-  if (isSignedOut) diagnostics.runGuarded('token_store_failed', tokenStore.removeToken);
+  if (isSignedOut) diagnostics.captureErrors('token_store_failed', tokenStore.removeToken);
 
   dispatch(recoverSessions());
   dispatch(handleLifecycleChange(true));

@@ -20,8 +20,8 @@ export const addSettingsListeners = (startListening, { diagnostics, storage, voi
         if (sliceName === 'settings' && selectHasReadFailed(getState())) return;
         try {
           await storage.writeValue(sliceName, getState()[sliceName]);
-        } catch {
-          diagnostics.reportFailure('settings_write_failed');
+        } catch (error) {
+          diagnostics.reportError('settings_write_failed', error);
           dispatch(showToast('Could not save your settings. Free some space on this phone.'));
         }
       },

@@ -6,8 +6,8 @@ export const callNumber =
   async (dispatch, _getState, { diagnostics, linking }) => {
     try {
       await linking.openDialler(number);
-    } catch {
-      diagnostics.reportFailure('dialler_failed');
+    } catch (error) {
+      diagnostics.reportError('dialler_failed', error);
       dispatch(showToast(`The call did not start. Dial ${number} by hand.`));
     }
   };
@@ -17,8 +17,8 @@ export const shareHandoverSummary =
   async (dispatch, _getState, { dateFormatter, diagnostics, shareSheet }) => {
     try {
       await shareSheet.shareText(formatHandoverSummary(record, events, dateFormatter));
-    } catch {
-      diagnostics.reportFailure('share_failed');
+    } catch (error) {
+      diagnostics.reportError('share_failed', error);
       dispatch(showToast('Could not open sharing. Please try again.'));
     }
   };

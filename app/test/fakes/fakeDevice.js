@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeBeatPlayer, createFakeClipPlayer, createFakeSpeech } from './fakeAudio';
+import { createFakeLocale, createFakeLocation } from './fakeLocation';
+import { fakeLogger } from './fakeLogger';
 import { createFakeStorage } from './fakeStorage';
 
 const createEmitter = () => {
@@ -12,18 +14,6 @@ const createEmitter = () => {
       return () => listeners.delete(listener);
     },
   };
-};
-
-/** Permission is granted if `coordinates` are given. */
-const createFakeLocation = (coordinates) => {
-  const location = {
-    coordinates,
-    permission: coordinates ? 'granted' : 'denied',
-    getPermission: async () => location.permission,
-    requestPermission: jest.fn(async () => location.permission),
-    getCoordinates: async () => location.coordinates,
-  };
-  return location;
 };
 
 const createFakeTokenStore = (token) => {
@@ -39,7 +29,7 @@ const createFakeTokenStore = (token) => {
 };
 
 /** Returns a fake of `createDevice()`. `voiceLog` lists what the speech engine and the clip player have played. */
-export const createFakeDevice = ({ appVersion = '1.0.0', regionCode = 'FR', coordinates = null, storageEntries, token = null } = {}) => {
+export const createFakeDevice = ({ appVersion = '1.0.0', storageEntries, token = null, ...countryOptions } = {}) => {
   const voiceLog = [];
   const reconnectEmitter = createEmitter();
 
@@ -56,8 +46,9 @@ export const createFakeDevice = ({ appVersion = '1.0.0', regionCode = 'FR', coor
     keyValueStorage: createFakeStorage(storageEntries),
     lifecycle: createEmitter(),
     linking: { openDialler: jest.fn(), openSystemSettings: jest.fn() },
-    locale: { getRegionCode: () => regionCode, getLanguageTag: () => 'en-GB' },
-    location: createFakeLocation(coordinates),
+    locale: createFakeLocale(countryOptions),
+    location: createFakeLocation(countryOptions),
+    logger: fakeLogger,
     network: { subscribeToReconnect: reconnectEmitter.subscribe, emitReconnect: reconnectEmitter.emit },
     shareSheet: { shareText: jest.fn() },
     speech: createFakeSpeech(voiceLog),

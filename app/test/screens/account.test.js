@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchSignedIn, openAccount, requestCode, submitCode } from '../support/accountScreen';
 import { enterText, advanceTime, launchApp, pressButton, pressButtons } from '../support/app';
 import { buildSavedSession } from '../support/savedSession';
@@ -135,6 +136,7 @@ describe('while signed in', () => {
     [{ status: 503 }, 'Backup failed'],
     [{ status: 401 }, /You were signed out because/],
   ])('shows the backup failure %j', async (failure, expectedText) => {
+    allowLoggedErrors('backup_failed');
     phone.backupApi.failure = failure;
 
     await pressButton('Back up now');
@@ -143,6 +145,7 @@ describe('while signed in', () => {
   });
 
   it('no longer shows sessions as synced after a 401', async () => {
+    allowLoggedErrors('backup_failed');
     phone.backupApi.failure = { status: 401 };
 
     await pressButtons('Back up now', 'Back', 'Back', 'History');
@@ -161,6 +164,7 @@ describe('while signed in', () => {
   });
 
   it('signs out while offline', async () => {
+    allowLoggedErrors('sign_out_failed');
     phone.backupApi.failure = {};
 
     await pressButton('Sign out');

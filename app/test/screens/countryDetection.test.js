@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { advanceTime, launchApp, pressButton, pressButtons, renderApp, setForeground } from '../support/app';
 import { startSession } from '../support/liveScreen';
 import { createPhone, throwSimulatedError, waitForever } from '../support/phone';
@@ -29,6 +30,7 @@ describe('the source of the country', () => {
     ['never arrives', waitForever],
     ['fails', throwSimulatedError],
   ])('is the cache if the fix %s', async (_description, getCoordinates) => {
+    allowLoggedErrors('location_failed');
     await launchWithCachedGermany(getCoordinates);
 
     await advanceTime(60000);
@@ -37,6 +39,7 @@ describe('the source of the country', () => {
   });
 
   it('is the cache if the permission check fails', async () => {
+    allowLoggedErrors('location_failed');
     const phone = createPhone({ settings: { detectedCountry: 'DE' } });
     phone.device.location.getPermission = throwSimulatedError;
 

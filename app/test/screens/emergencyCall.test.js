@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchApp, pressButton, pressButtons } from '../support/app';
 import { completeSetup, launchSession } from '../support/liveScreen';
 import { throwSimulatedError } from '../support/phone';
@@ -41,6 +42,7 @@ it('dials the ambulance from Live Session', async () => {
 });
 
 it('shows the number to dial by hand if the dialler does not open', async () => {
+  allowLoggedErrors('dialler_failed');
   const { device } = await launchSession();
   device.linking.openDialler = throwSimulatedError;
 

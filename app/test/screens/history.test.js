@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchApp, pressButton, pressButtons } from '../support/app';
 import { waitForever } from '../support/phone';
 import { buildSavedSession, createStorageEntries } from '../support/savedSession';
@@ -64,6 +65,7 @@ it('shows that it is loading', async () => {
 });
 
 it('loads with "Try again" after a read error', async () => {
+  allowLoggedErrors('history_read_failed');
   const { device } = await launchApp({ sessions: [buildSavedSession()] });
   device.keyValueStorage.isReadFailing = true;
   await pressButton('History');

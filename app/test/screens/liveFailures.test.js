@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import * as StepCardModule from '../../src/components/live/StepCard';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { advanceTime, launchApp, pressButton, renderApp } from '../support/app';
 import { launchSession, startSession, tapPad } from '../support/liveScreen';
 import { createPhone, throwSimulatedError, waitForever } from '../support/phone';
@@ -15,6 +16,15 @@ it.each([
   ['keepAwake', 'activate'],
   ['keyValueStorage', 'setItem'],
 ])('completes a cycle although %s.%s throws', async (adapterName, methodName) => {
+  allowLoggedErrors(
+    'audio_session_failed',
+    'metronome_failed',
+    'voice_clip_failed',
+    'speech_failed',
+    'haptics_failed',
+    'keep_awake_failed',
+    'checkpoint_write_failed'
+  );
   const phone = createPhone();
   phone.device[adapterName][methodName] = throwSimulatedError;
   await renderApp(phone);
@@ -40,6 +50,7 @@ it.each([
 });
 
 it('launches although storage cannot be read', async () => {
+  allowLoggedErrors('settings_read_failed');
   const phone = createPhone();
   phone.device.keyValueStorage.isReadFailing = true;
 
@@ -49,6 +60,7 @@ it('launches although storage cannot be read', async () => {
 });
 
 it('says that there is no sound if the metronome keeps failing', async () => {
+  allowLoggedErrors('metronome_failed');
   const { device } = await launchApp();
   device.beatPlayer.play = throwSimulatedError;
   await startSession();
@@ -84,17 +96,20 @@ describe('after a render error in a session', () => {
   });
 
   it('keeps the beat', () => {
+    allowLoggedErrors('render_failed');
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
     expect(phone.device.beatPlayer.isPlaying).toBe(true);
   });
 
   it('can call the emergency number', async () => {
+    allowLoggedErrors('render_failed');
     await pressButton('Call 15');
 
     expect(phone.device.linking.openDialler).toHaveBeenCalledWith('15');
   });
 
   it('returns to the running session', async () => {
+    allowLoggedErrors('render_failed');
     await pressButton('Back to CPR');
 
     expect(screen.getByText('4 / 30')).toBeOnTheScreen();

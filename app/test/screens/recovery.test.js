@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { advanceTime, enterText, launchApp, pressButton, pressButtons, relaunchApp, selectOption, setForeground } from '../support/app';
 import { DAY_MS } from '../support/clock';
 import { endSession, launchSession, tapPad, touchPad, waitForControls } from '../support/liveScreen';
@@ -105,6 +106,7 @@ it('keeps a session killed on its Summary in History, with its note', async () =
 it.each(['{', 'null', '{"formatVersion":1,"data":{"state":{"id":"a","status":"active"},"chunkCount":0,"openChunk":[]}}'])(
   'launches to Home with the corrupt checkpoint %s',
   async (checkpointJson) => {
+    allowLoggedErrors('checkpoint_corrupt');
     await launchApp({ storageEntries: [...createStorageEntries(), ['checkpoint:a', checkpointJson]] });
 
     expect(screen.getByRole('button', { name: 'Start CPR' })).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pauseSession, resumeSession } from '../../src/domain/session/lifecycle';
 import { editSessionRecord } from '../../src/domain/sessionRecord';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchSignedIn } from '../support/accountScreen';
 import { setForeground, enterText, launchApp, pressButton, pressButtons } from '../support/app';
 import { addCompressions, elapseTime } from '../support/liveSession';
@@ -97,6 +98,7 @@ describe('an edited note', () => {
   });
 
   it('stays in the field with an error if the save fails', async () => {
+    allowLoggedErrors('session_write_failed');
     device.keyValueStorage.isWriteFailing = true;
 
     await pressButton('Save note');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchSignedIn } from '../support/accountScreen';
 import { launchApp, pressButton, pressButtons, relaunchApp, selectOption, toggleSwitch } from '../support/app';
 import { startSession } from '../support/liveScreen';
@@ -72,6 +73,7 @@ describe('diagnostics', () => {
   };
 
   it('hold only a code, the version and the platform, also when signed in', async () => {
+    allowLoggedErrors('dialler_failed');
     const phone = await launchSignedIn();
 
     await failCall(phone);
@@ -80,6 +82,7 @@ describe('diagnostics', () => {
   });
 
   it('are not sent after the opt-out', async () => {
+    allowLoggedErrors('dialler_failed');
     const phone = await launchApp();
     await pressButton('Settings');
     await toggleSwitch('Share diagnostics');
@@ -91,6 +94,7 @@ describe('diagnostics', () => {
   });
 
   it('are not sent before the disclaimer is acknowledged', async () => {
+    allowLoggedErrors('dialler_failed');
     const phone = await launchApp({ storageEntries: [] });
 
     await failCall(phone, 'Emergency right now? Call 15');
@@ -100,6 +104,7 @@ describe('diagnostics', () => {
 });
 
 it('says when a setting could not be saved', async () => {
+  allowLoggedErrors('settings_write_failed');
   const { device } = await launchApp();
   await pressButton('Settings');
   device.keyValueStorage.isWriteFailing = true;

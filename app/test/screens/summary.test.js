@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { enterText, pressButton, pressButtons, relaunchApp } from '../support/app';
 import { endSession, launchSession, tapPad, waitForControls } from '../support/liveScreen';
 
@@ -53,11 +54,13 @@ describe('a failed save', () => {
   });
 
   it('says so and keeps the summary', () => {
+    allowLoggedErrors('session_write_failed');
     expect(screen.getByText(/Could not save this session/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Compressions: 11')).toBeOnTheScreen();
   });
 
   it('can be retried', async () => {
+    allowLoggedErrors('session_write_failed');
     phone.device.keyValueStorage.isWriteFailing = false;
 
     await pressButton('Save');

@@ -1,4 +1,5 @@
 import { createServices } from '../../src/services';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
 import { createPhone, throwSimulatedError } from '../support/phone';
 
@@ -33,6 +34,7 @@ it.each([
 });
 
 it('backs off while playback keeps failing', () => {
+  allowLoggedErrors('metronome_failed');
   Object.assign(device.beatPlayer, { isPlaying: false, play: jest.fn(throwSimulatedError) });
 
   jest.advanceTimersByTime(12000);

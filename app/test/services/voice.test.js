@@ -1,6 +1,7 @@
 import { PROMPTS, REMINDERS } from '../../src/config/prompts';
 import { createCue, CUE_PRIORITIES } from '../../src/domain/session/cues';
 import { createServices } from '../../src/services';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
 import { createPhone, listSpokenLines } from '../support/phone';
 
@@ -63,6 +64,7 @@ describe('the fallback clip', () => {
     ['has not started in 1 s', () => {}, 1000],
     ['reports an error', (_text, { onError }) => setTimeout(onError, 10), 10],
   ])('plays at the same rate if the engine %s', (_description, speak, elapsedMs) => {
+    allowLoggedErrors('speech_failed');
     device.speech.speak = speak;
     voice.enqueueCue(PACE, 1.2);
 
@@ -79,12 +81,14 @@ describe('the fallback clip', () => {
     });
 
     it('plays at once for later prompts', () => {
+      allowLoggedErrors('speech_failed');
       enqueueCues(BREATHS);
 
       expect(device.voiceLog.at(-1)).toMatchObject({ source: 'clip', text: 'Give two breaths' });
     });
 
     it('is not overlapped by the late utterance', () => {
+      allowLoggedErrors('speech_failed');
       device.speech.isPlaying = true;
 
       device.speech.speak.mock.lastCall[1].onStart();

@@ -4,6 +4,7 @@ import { requestBackup } from '../../src/store/backup/backupSlice';
 import { saveNote } from '../../src/store/historyThunks';
 import { acknowledgeDisclaimer } from '../../src/store/launchThunks';
 import { EMAIL } from '../fakes/fakeBackupApi';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
 import { createPhone, restartPhone, throwSimulatedError } from '../support/phone';
 import { buildSavedSession } from '../support/savedSession';
@@ -47,6 +48,7 @@ describe('an edit made while signed out', () => {
   });
 
   it('is not uploaded with the token of another account whose record could not be stored', async () => {
+    allowLoggedErrors('settings_write_failed');
     phone.backupApi.failingMethod = 'putSession';
     phone.backupApi.failure = {};
     await phone.signInAs(EMAIL);
@@ -68,6 +70,7 @@ describe('an edit made while signed out', () => {
 });
 
 it('backs up again after the account was deleted on another phone and created anew', async () => {
+  allowLoggedErrors('backup_failed');
   const phone = await launchWithBackup();
   await phone.backupApi.deleteAccount(phone.backupApi.getLastIssuedToken());
   await phone.dispatch(requestBackup());
@@ -99,6 +102,7 @@ it('signs out if the token is missing', async () => {
 });
 
 it('stays signed in if the token cannot be read', async () => {
+  allowLoggedErrors('backup_failed');
   const restartedPhone = restartPhone(await launchWithBackup());
   restartedPhone.device.tokenStore.readToken = throwSimulatedError;
 
@@ -108,6 +112,7 @@ it('stays signed in if the token cannot be read', async () => {
 });
 
 it('keeps the stored settings and the token after a failed read at launch', async () => {
+  allowLoggedErrors('settings_read_failed');
   const { device } = await launchWithBackup();
   const restartedPhone = restartPhone({ device });
   restartedPhone.device.keyValueStorage.isReadFailing = true;
@@ -120,6 +125,7 @@ it('keeps the stored settings and the token after a failed read at launch', asyn
 });
 
 it('uploads the other sessions if the events of one cannot be read', async () => {
+  allowLoggedErrors('history_read_failed');
   const phone = await launchStore(createPhone({ sessions: [buildSavedSession(), buildSavedSession()] }));
   jest.spyOn(phone.services.sessionRepository, 'readEvents').mockImplementationOnce(throwSimulatedError);
 

@@ -4,6 +4,7 @@ import { saveNote } from '../../src/store/historyThunks';
 import { liveActions } from '../../src/store/live/liveSlice';
 import { startSession } from '../../src/store/live/liveThunks';
 import { EMAIL } from '../fakes/fakeBackupApi';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { DAY_MS, installFakeClock } from '../support/clock';
 import { createPhone, restartPhone } from '../support/phone';
 import { buildSavedSession } from '../support/savedSession';
@@ -43,6 +44,7 @@ describe.each([
   });
 
   it('marks the session failed', () => {
+    allowLoggedErrors('backup_failed');
     expect(phone.listRecords()).toMatchObject([{ syncState: 'failed', rejection: null }]);
   });
 
@@ -55,6 +57,7 @@ describe.each([
     [750, 4],
     [7200, 4],
   ])('has, after %i s, tried %i times', async (elapsedSec, expectedCount) => {
+    allowLoggedErrors('backup_failed');
     await jest.advanceTimersByTimeAsync(elapsedSec * 1000);
 
     expect(countUploads()).toBe(expectedCount);
@@ -65,6 +68,7 @@ describe.each([
     ['on reconnect', () => phone.device.network.emitReconnect()],
     ['after a restart', () => launchStore(restartPhone(phone))],
   ])('retries %s', async (_trigger, runTrigger) => {
+    allowLoggedErrors('backup_failed', 'backup_rejected');
     backupApi.failure = null;
 
     await runTrigger();
@@ -82,10 +86,12 @@ describe('after a validation error', () => {
   });
 
   it('stores the reason', () => {
+    allowLoggedErrors('backup_rejected');
     expect(phone.listRecords()).toMatchObject([{ syncState: 'failed', rejection: { code: 'invalid_request', field: 'note' } }]);
   });
 
   it('does not retry by itself', async () => {
+    allowLoggedErrors('backup_rejected');
     phone.device.lifecycle.emit(true);
     await jest.advanceTimersByTimeAsync(DAY_MS);
 
@@ -109,11 +115,13 @@ describe('after a 401', () => {
   });
 
   it('signs out and removes the token', () => {
+    allowLoggedErrors('backup_failed');
     expect(selectIsSignedIn(phone.getState())).toBe(false);
     expect(phone.device.tokenStore.token).toBeNull();
   });
 
   it('leaves the session pending', () => {
+    allowLoggedErrors('backup_failed');
     expect(phone.listRecords()).toMatchObject([{ syncState: 'pending' }]);
   });
 });
@@ -169,6 +177,7 @@ it('does not overwrite the backup with a session whose events are unreadable', a
 });
 
 it('keeps an edit made with the clock behind when a rejected upload is retried', async () => {
+  allowLoggedErrors('backup_rejected');
   jest.setSystemTime(Date.parse('2020-01-01T00:00:00Z'));
   backupApi.failure = { status: 413 };
   await editNote('Edited');

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { listEvents } from '../../src/domain/session/eventLog';
 import { liveActions, selectInterruptedSession, selectLiveSession } from '../../src/store/live/liveSlice';
 import { restartSession, saveSession, startSession } from '../../src/store/live/liveThunks';
+import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
 import { createPhone, restartPhone, waitForever } from '../support/phone';
 import { ADULT_SETUP, launchStore } from '../support/store';
@@ -112,12 +113,14 @@ describe('a failed background save', () => {
   });
 
   it('is completed by the next launch', async () => {
+    allowLoggedErrors('checkpoint_write_failed');
     const restartedPhone = await launchStore(restartPhone(phone));
 
     expect(restartedPhone.listRecords()).toMatchObject([{ totalCompressions: 3 }]);
   });
 
   it('is retried after storage recovers', async () => {
+    allowLoggedErrors('checkpoint_write_failed');
     phone.device.keyValueStorage.isWriteFailing = false;
 
     await jest.advanceTimersByTimeAsync(30000);

@@ -12,6 +12,7 @@ import { lifecycle } from './lifecycle';
 import { linking } from './linking';
 import { locale } from './locale';
 import { location } from './location';
+import { logger } from './logger';
 import { network } from './network';
 import { shareSheet } from './shareSheet';
 import { speech } from './speech';
@@ -32,6 +33,7 @@ export const createDevice = () => ({
   linking,
   locale,
   location,
+  logger,
   network,
   shareSheet,
   speech,

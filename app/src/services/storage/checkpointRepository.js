@@ -52,7 +52,9 @@ export const createCheckpointRepository = ({ diagnostics, storage }) => {
     listCheckpoints: () =>
       runExclusive(async () => {
         const headKeys = await storage.listKeys(HEAD_PREFIX);
-        const sessions = await Promise.all(headKeys.map((key) => diagnostics.runGuarded('checkpoint_corrupt', () => readCheckpoint(key))));
+        const sessions = await Promise.all(
+          headKeys.map((key) => diagnostics.captureErrors('checkpoint_corrupt', () => readCheckpoint(key)))
+        );
         return sessions.filter(Boolean);
       }),
 

@@ -5,14 +5,14 @@ export const createLinePlayer = ({ clipPlayer, diagnostics, speech }) => {
   // False after an utterance has failed to start, so that later prompts use their clip with no delay.
   let isSpeechAvailable = true;
 
-  const stopSpeech = () => diagnostics.runGuarded('speech_failed', speech.stop);
+  const stopSpeech = () => diagnostics.captureErrors('speech_failed', speech.stop);
 
   const playClip = ({ line, rate, onEnd }) => {
     const onStatus = ({ hasFinished, hasFailed }) => {
       if (hasFinished || hasFailed) onEnd();
     };
-    diagnostics.runGuarded('voice_clip_failed', () => clipPlayer.play({ audioFile: line.audioFile, rate, onStatus }));
-    return () => diagnostics.runGuarded('voice_clip_failed', clipPlayer.stop);
+    diagnostics.captureErrors('voice_clip_failed', () => clipPlayer.play({ audioFile: line.audioFile, rate, onStatus }));
+    return () => diagnostics.captureErrors('voice_clip_failed', clipPlayer.stop);
   };
 
   const playSpeech = ({ line, rate, onEnd }) => {
@@ -29,7 +29,7 @@ export const createLinePlayer = ({ clipPlayer, diagnostics, speech }) => {
       if (isCancelled) return;
       cancelUtterance();
       isSpeechAvailable = false;
-      diagnostics.reportFailure('speech_failed');
+      diagnostics.reportError('speech_failed', new Error(`The utterance of ${line.audioFile} failed or did not start`));
       stopClip = playClip({ line, rate, onEnd });
     };
 
@@ -45,7 +45,7 @@ export const createLinePlayer = ({ clipPlayer, diagnostics, speech }) => {
     };
 
     const startTimer = setTimeout(fallBackToClip, SPEECH_START_TIMEOUT_MS);
-    diagnostics.runGuarded('speech_failed', () => speech.speak(line.speech, { rate, onStart, onDone, onError: fallBackToClip }));
+    diagnostics.captureErrors('speech_failed', () => speech.speak(line.speech, { rate, onStart, onDone, onError: fallBackToClip }));
 
     return () => (stopClip ? stopClip() : cancelUtterance());
   };

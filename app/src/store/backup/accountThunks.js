@@ -24,9 +24,9 @@ export const signIn =
 export const signOut =
   () =>
   async (dispatch, getState, { backupApi, diagnostics, tokenStore }) => {
-    const token = await diagnostics.runGuarded('token_store_failed', () => readUserToken(tokenStore, selectAccount(getState()).userId));
+    const token = await diagnostics.captureErrors('token_store_failed', () => readUserToken(tokenStore, selectAccount(getState()).userId));
     dispatch(clearAccount());
-    await diagnostics.runGuarded('sign_out_failed', () => backupApi.revokeToken(token));
+    await diagnostics.captureErrors('sign_out_failed', () => backupApi.revokeToken(token));
   };
 
 /** Erases the account on the server, signs out, and keeps its sessions on the phone as local only. Rejects if the server did not confirm. */

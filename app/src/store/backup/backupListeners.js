@@ -35,7 +35,7 @@ export const addBackupListeners = (startListening, { diagnostics, tokenStore }) 
 
   startListening(
     createChangeListener(selectIsSignedIn, (isSignedIn) => {
-      if (!isSignedIn) diagnostics.runGuarded('token_store_failed', tokenStore.removeToken);
+      if (!isSignedIn) diagnostics.captureErrors('token_store_failed', tokenStore.removeToken);
     })
   );
 };

@@ -43,7 +43,7 @@ export const runBackup =
       return true;
     } catch (error) {
       if (error.isUnauthorized && !isCancelled()) dispatch(expireAccount());
-      if (!error.isUnreachable) diagnostics.reportFailure('backup_failed');
+      if (!error.isUnreachable) diagnostics.reportError('backup_failed', error);
       dispatch(finishBackupRun(error.isUnreachable ? 'unreachable' : 'failed'));
       return false;
     }

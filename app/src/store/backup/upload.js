@@ -15,7 +15,7 @@ const claimLocalSessions =
 const uploadSession =
   (id, token) =>
   async (dispatch, getState, { backupApi, diagnostics, sessionRepository }) => {
-    const storedEvents = await diagnostics.runGuarded('history_read_failed', () => sessionRepository.readEvents(id));
+    const storedEvents = await diagnostics.captureErrors('history_read_failed', () => sessionRepository.readEvents(id));
     const uploadedRecord = selectRecord(getState(), id);
     const events = uploadedRecord.deleted ? [] : storedEvents;
     const markFailed = (rejection) =>
@@ -32,7 +32,7 @@ const uploadSession =
       await dispatch(changeExistingSession(id, (record) => getUploadChange(record, uploadedRecord, winner)));
     } catch (error) {
       if (error.isValidationError) {
-        diagnostics.reportFailure('backup_rejected');
+        diagnostics.reportError('backup_rejected', error);
         await markFailed({ code: error.code, field: error.field });
         return;
       }

@@ -8,7 +8,7 @@ export const addCheckpointListener = (startListening, { checkpointRepository, di
 
   const writeCheckpoint = (session) => {
     checkpointedSession = session;
-    diagnostics.runGuarded('checkpoint_write_failed', () => checkpointRepository.writeCheckpoint(session));
+    diagnostics.captureErrors('checkpoint_write_failed', () => checkpointRepository.writeCheckpoint(session));
   };
 
   startListening(

@@ -35,6 +35,6 @@ export const addInputListeners = (startListening, { compressionSensor, diagnosti
   // Tap mode only: in sensor mode the accelerometer would register the vibration.
   startListening({
     predicate: (action, state) => liveActions.recordCompression.match(action) && selectIsAcceptingInput(state, 'tap'),
-    effect: () => diagnostics.runGuarded('haptics_failed', haptics.playPulse),
+    effect: () => diagnostics.captureErrors('haptics_failed', haptics.playPulse),
   });
 };

@@ -21,7 +21,7 @@ const closeSession =
   (session, { isSaved }) =>
   (dispatch, _getState, { checkpointRepository, diagnostics }) => {
     dispatch(liveActions.unloadSession({ sessionId: session.id, isSaved }));
-    diagnostics.runGuarded('checkpoint_write_failed', () => checkpointRepository.removeCheckpoint(session));
+    diagnostics.captureErrors('checkpoint_write_failed', () => checkpointRepository.removeCheckpoint(session));
   };
 
 export const discardSession = (session) => closeSession(session, { isSaved: false });

@@ -13,7 +13,7 @@ const compareByStartTime = (first, second) => Date.parse(first.startedAt) - Date
 export const recoverSessions =
   () =>
   async (dispatch, getState, { checkpointRepository, diagnostics }) => {
-    const sessions = (await diagnostics.runGuarded('checkpoint_read_failed', checkpointRepository.listCheckpoints)) ?? [];
+    const sessions = (await diagnostics.captureErrors('checkpoint_read_failed', checkpointRepository.listCheckpoints)) ?? [];
     const offeredSession = selectLiveSession(getState()) ? undefined : sessions.sort(compareByStartTime).findLast(isRunning);
 
     if (offeredSession) dispatch(liveActions.setInterruptedSession(offeredSession));

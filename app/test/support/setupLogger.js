@@ -1,0 +1,3 @@
+import { assertNoUnexpectedErrors } from '../fakes/fakeLogger';
+
+afterEach(assertNoUnexpectedErrors);
