@@ -6,6 +6,7 @@ import { createAuthRouter } from './auth/router.js';
 import { createTokenStore } from './auth/tokenStore.js';
 import { createDiagnosticsRouter } from './diagnostics/router.js';
 import { createHealthRouter } from './health/router.js';
+import { setApiHeaders } from './http/apiHeaders.js';
 import { createErrorHandler, rejectUnknownRoute } from './http/errorHandler.js';
 import { createRequestLogger } from './http/requestLogger.js';
 import { createSessionsRouter } from './sessions/router.js';
@@ -18,14 +19,9 @@ export const createApp = ({ config, db, logger, mailer }) => {
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT);
   app.disable('etag');
 
-  app.use(createRequestLogger(logger), helmet());
-  // Without this header, a phone's HTTP cache would keep tokens and notes on disk.
-  app.use((request, response, next) => {
-    response.set('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(createRequestLogger(logger), helmet(), setApiHeaders);
 
-  app.use(createSessionsRouter({ db, requireToken }));
+  app.use(createSessionsRouter({ config, db, requireToken }));
   app.use(createAuthRouter({ config, db, mailer, requireToken, tokenStore }));
   app.use(createAccountRouter({ db, requireToken }));
   app.use(createDiagnosticsRouter({ db }));

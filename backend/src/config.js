@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+export const DEFAULT_ACCOUNT_QUOTA_MB = 1024;
 const MIN_AUTH_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
 
@@ -15,6 +16,7 @@ const configSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(MAX_PORT).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   AUTH_REQUESTS_PER_IP: z.coerce.number().int().min(1).default(100),
+  ACCOUNT_QUOTA_MB: z.coerce.number().int().min(1).default(DEFAULT_ACCOUNT_QUOTA_MB),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

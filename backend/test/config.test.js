@@ -16,6 +16,7 @@ describe('parseConfig', () => {
       PORT: 3000,
       TRUSTED_PROXY_COUNT: 0,
       AUTH_REQUESTS_PER_IP: 100,
+      ACCOUNT_QUOTA_MB: 1024,
       LOG_LEVEL: 'info',
     });
   });

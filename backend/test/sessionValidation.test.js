@@ -19,6 +19,9 @@ const VALID_CASES = [
   ['an updatedAt 23 hours ahead', { updatedAt: getFutureTime(23) }],
   ['a note of 500 emoji', { note: '🚑'.repeat(500) }],
   ['quotes, backslashes and control characters in the note', { note: '"\'\\u0000\n\t\u0001' }],
+  ['brackets and a final backslash in the note', { note: '"[[[[[[[[[[{{{{{{{{{{\\' }],
+  ['an unknown string of 2,000 characters', { debrief: 'a'.repeat(2000) }],
+  ['8 levels of nesting', { matrix: [[[[[[[]]]]]]] }],
   ['50,000 events', { eventCount: 50_000, eventOverrides: { at: 2_678_400_000, value: 60_000 } }],
 ];
 
@@ -40,7 +43,17 @@ const INVALID_CASES = [
   ['50,001 events', { eventCount: 50_001 }, 'events'],
   ['50,001 null events', { events: Array(50_001).fill(null) }, 'events'],
   ['a null event', { events: [null] }, 'events.0'],
-  ['an unknown event type', { eventOverrides: { type: 'location' } }, 'events.0.type'],
+  ['50,000 empty events', { events: Array(50_000).fill({}) }, 'events.0.id'],
+  ['an empty event type', { eventOverrides: { type: '' } }, 'events.0.type'],
+  ['an event type of 65 characters', { eventOverrides: { type: 'a'.repeat(65) } }, 'events.0.type'],
+  ['a startedAt of 41 characters', { startedAt: `2025-03-01T10:00:00.${'0'.repeat(20)}Z` }, 'startedAt'],
+  ['a startedAt of 3 MB', { startedAt: `2025-03-01T10:00:00.${'0'.repeat(3_000_000)}Z` }, 'startedAt'],
+  ['an unknown string of 2,001 characters', { debrief: { remarks: ['a'.repeat(2001)] } }, 'debrief.remarks.0'],
+  ['an unknown event string of 2,001 characters', { eventOverrides: { drug: 'a'.repeat(2001) } }, 'events.0.drug'],
+  ['a field name of 65 characters', { ['a'.repeat(65)]: 1 }, 'body'],
+  ['an event field name of 65 characters', { eventOverrides: { ['a'.repeat(65)]: 1 } }, 'events.0'],
+  ['9 levels of nesting', { matrix: [[[[[[[[]]]]]]]] }, 'body'],
+  ['over 500,000 values', { samples: Array(500_000).fill(0) }, 'body'],
   ['an event time beyond the safe integers', { eventOverrides: { at: 1e300 } }, 'events.0.at'],
   ["another session's events", { eventOverrides: { sessionId: OTHER_SESSION_ID } }, 'events.0.sessionId'],
 ];

@@ -36,8 +36,8 @@ describe('the development API', () => {
       .expect('Access-Control-Allow-Headers', /Authorization/);
   });
 
-  it('exposes Retry-After on an error response', async () => {
-    await client.http.get('/sessions').expect(401).expect('Access-Control-Expose-Headers', 'Retry-After');
+  it('exposes the headers that the app reads on an error response', async () => {
+    await client.http.get('/sessions').expect(401).expect('Access-Control-Expose-Headers', 'Retry-After, Steady-CPR-API');
   });
 
   it('has 4 demo sessions after seeding twice', async () => {

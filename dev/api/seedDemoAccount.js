@@ -1,7 +1,8 @@
 import { createUserStore } from '../../backend/src/account/userStore.js';
+import { DEFAULT_ACCOUNT_QUOTA_MB } from '../../backend/src/config.js';
 import { connectDatabase } from '../../backend/src/db/connection.js';
 import { createLogger } from '../../backend/src/logger.js';
-import { sessionSchema } from '../../backend/src/sessions/schemas.js';
+import { parseSession } from '../../backend/src/sessions/parseSession.js';
 import { createSessionWriter } from '../../backend/src/sessions/sessionWriter.js';
 import { generateSession } from './generateSession.js';
 
@@ -51,8 +52,11 @@ export const seedDemoAccount = async (databaseUrl) => {
   const db = connectDatabase({ databaseUrl, logger: createLogger({ level: 'error' }) });
   try {
     const user = await createUserStore(db).findOrCreateUser(DEMO_EMAIL);
-    const sessionWriter = createSessionWriter(db);
-    for (const options of DEMO_SESSION_OPTIONS) await sessionWriter.saveSession(user.id, sessionSchema.parse(generateSession(options)));
+    const sessionWriter = createSessionWriter({ db, quotaMb: DEFAULT_ACCOUNT_QUOTA_MB });
+    for (const options of DEMO_SESSION_OPTIONS) {
+      const upload = generateSession(options);
+      await sessionWriter.saveSession(user.id, parseSession(upload));
+    }
   } finally {
     await db.$client.end();
   }

@@ -8,10 +8,15 @@ export const createUserStore = (db) => {
     return user;
   };
 
+  const hasUser = async (userId) => {
+    const rowCount = await db.$count(users, eq(users.id, userId));
+    return rowCount > 0;
+  };
+
   /** Also deletes the user's sessions and tokens, by cascade. */
   const deleteUser = async (userId) => {
     await db.delete(users).where(eq(users.id, userId));
   };
 
-  return { findOrCreateUser, deleteUser };
+  return { findOrCreateUser, hasUser, deleteUser };
 };

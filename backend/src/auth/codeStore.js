@@ -40,7 +40,7 @@ export const createCodeStore = ({ db, secret }) => {
       .returning();
     if (!currentCode) throw createInvalidCodeError();
     if (currentCode.attemptCount > MAX_ATTEMPT_COUNT) {
-      throw new ApiError('too_many_attempts', `code: has had its ${MAX_ATTEMPT_COUNT} attempts`, { field: 'code' });
+      throw new ApiError('too_many_attempts', `code: has had its ${MAX_ATTEMPT_COUNT} attempts`, { field: 'code', retryAfterSec: 0 });
     }
 
     const { rowCount } = await db.delete(signInCodes).where(and(isCurrentCode, eq(signInCodes.codeHmac, codeHmac)));

@@ -4,6 +4,7 @@ import { CODE_LIFETIME_MINUTES } from './codeStore.js';
 
 /** Shorter than the app's 10 s request timeout. */
 const SMTP_TIMEOUT_MS = 7000;
+const RETRY_AFTER_SEC = 30;
 
 const formatMessageText = (code) =>
   [
@@ -26,7 +27,10 @@ export const createMailer = ({ smtpUrl, from }) => {
     try {
       await transport.sendMail({ from, to: email, subject: `${code} is your Steady CPR sign-in code`, text: formatMessageText(code) });
     } catch (error) {
-      throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', { cause: error });
+      throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', {
+        retryAfterSec: RETRY_AFTER_SEC,
+        cause: error,
+      });
     }
   };
 

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, date, index, integer, pgTable, primaryKey, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 /** Millisecond precision, so that a value survives conversion to a JavaScript Date. */
 const createTimeColumn = (name) => timestamp(name, { withTimezone: true, precision: 3 });
@@ -9,6 +9,8 @@ export const users = pgTable('users', {
   email: text('email').notNull().unique(),
   /** The last value issued for this user's `sessions.storedAt`. */
   syncClock: createTimeColumn('sync_clock').notNull().defaultNow(),
+  /** The total size of this user's `sessions.recordJson`. The trigger `count_stored_bytes` maintains it. */
+  storedBytes: bigint('stored_bytes', { mode: 'number' }).notNull().default(0),
 });
 
 const createUserIdColumn = () =>
@@ -44,6 +46,10 @@ export const sessions = pgTable(
     storedAt: createTimeColumn('stored_at').notNull(),
     /** The validated record with its events. Text, not jsonb, because it is only ever written and read whole. */
     recordJson: text('record_json').notNull(),
+    /** `deleted` and `events` are the last keys of `recordJson`, so PostgreSQL can recognize a tombstone without parsing it. */
+    deleted: boolean('deleted')
+      .notNull()
+      .generatedAlwaysAs(sql`record_json like '%,"deleted":true,"events":[]}'`),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -2,10 +2,14 @@ import { isDatabaseUnavailable } from '../db/connection.js';
 import { ApiError } from './ApiError.js';
 import { createFieldError } from './validation.js';
 
+const DATABASE_RETRY_AFTER_SEC = 30;
+
 const convertToApiError = (error) => {
   if (error instanceof ApiError) return error;
   if (error instanceof URIError) return createFieldError('path', 'must be valid percent-encoding');
-  if (isDatabaseUnavailable(error)) return new ApiError('database_unavailable', 'The database is unavailable', { cause: error });
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('database_unavailable', 'The database is unavailable', { retryAfterSec: DATABASE_RETRY_AFTER_SEC, cause: error });
+  }
   return new ApiError('internal_error', 'Internal server error', { cause: error });
 };
 

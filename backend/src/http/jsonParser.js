@@ -1,5 +1,6 @@
 import { json } from 'express';
 import { ApiError } from './ApiError.js';
+import { checkJsonStructure } from './jsonStructure.js';
 import { createFieldError } from './validation.js';
 
 const DEFAULT_MAX_BYTES = 2 * 1024;
@@ -11,6 +12,6 @@ const convertParserError = (error) =>
 
 /** Returns middleware that parses a JSON body of at most `maxBytes` into `request.body`. */
 export const createJsonParser = ({ maxBytes = DEFAULT_MAX_BYTES } = {}) => {
-  const parseJson = json({ limit: maxBytes });
+  const parseJson = json({ limit: maxBytes, verify: (request, response, bytes) => checkJsonStructure(bytes) });
   return (request, response, next) => parseJson(request, response, (error) => next(error && convertParserError(error)));
 };

@@ -23,9 +23,7 @@ export const createRateLimiter = (db, { name, maxRequestCount }) => {
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
       const retryAfterSec = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
-      throw new ApiError('rate_limited', `Rate limit exceeded, retry after ${retryAfterSec} s`, {
-        headers: { 'Retry-After': retryAfterSec },
-      });
+      throw new ApiError('rate_limited', `Rate limit exceeded, retry after ${retryAfterSec} s`, { retryAfterSec });
     }
   };
 

@@ -2,15 +2,15 @@ import { z } from 'zod';
 
 const MAX_EVENT_COUNT = 50_000;
 const MAX_NOTE_CODE_POINTS = 500;
+const MAX_EVENT_TYPE_LENGTH = 64;
+const MAX_TIME_LENGTH = 40;
 const MAX_CLOCK_SKEW_HOURS = 24;
 const MS_PER_HOUR = 60 * 60 * 1000;
 const MIN_TIME = '1970-01-01T00:00:00.000Z';
 const MAX_TIME = '9999-12-31T23:59:59.999Z';
 
-const EVENT_TYPES = ['compression', 'cycle_end', 'breaths_done', 'pause', 'resume', 'aed_arrived', 'aed_analyse', 'shock', 'end'];
-
 const countSchema = z.int().min(0);
-const timeSchema = z.iso.datetime({ offset: true });
+const timeSchema = z.iso.datetime({ offset: true }).max(MAX_TIME_LENGTH);
 
 /** A time that is passed to PostgreSQL, which rejects some valid ISO times, such as those in year 0. */
 const boundedTimeSchema = timeSchema.refine(
@@ -30,23 +30,19 @@ const noteSchema = z
   .refine((note) => !note.includes('\0'), 'must not contain NUL')
   .refine((note) => note.isWellFormed(), 'must not contain a lone surrogate');
 
-const eventSchema = z.object({
-  id: z.guid(),
-  sessionId: z.string(),
-  at: z.int(),
-  type: z.enum(EVENT_TYPES),
-  value: z.number().nullable(),
-});
+/** Accepts any type and keeps unknown fields, so that a later release of the app can add both. */
+export const eventSchema = z.compile(
+  z.looseObject({
+    id: z.guid(),
+    sessionId: z.string(),
+    at: z.int(),
+    type: z.string().min(1).max(MAX_EVENT_TYPE_LENGTH),
+    value: z.number().nullable(),
+  }),
+  { strict: true }
+);
 
-/** The pipe rejects an oversized array before its elements are validated. */
-const eventsSchema = z.array(z.unknown()).max(MAX_EVENT_COUNT).pipe(z.array(eventSchema));
-
-const checkEventSessionIds = (session, context) => {
-  const index = session.events.findIndex((event) => event.sessionId !== session.id);
-  if (index !== -1) context.addIssue({ code: 'custom', path: ['events', index, 'sessionId'], message: `must equal id ${session.id}` });
-};
-
-const sessionFieldsSchema = z.object({
+const sessionFieldsSchema = z.looseObject({
   id: z.guid(),
   startedAt: timeSchema,
   endedAt: timeSchema.nullable(),
@@ -65,10 +61,17 @@ const sessionFieldsSchema = z.object({
   status: z.enum(['active', 'paused', 'ended', 'saved']),
   updatedAt: updatedAtSchema,
   deleted: z.boolean(),
-  events: eventsSchema,
+  events: z.array(z.unknown()).max(MAX_EVENT_COUNT),
 });
 
-export const sessionSchema = z.compile(sessionFieldsSchema.superRefine(checkEventSessionIds), { strict: true });
+/** Keeps unknown fields. It does not check the elements of `events`: use `parseSession`. */
+export const sessionSchema = z.compile(sessionFieldsSchema, { strict: true });
+
+export const sessionPathSchema = z.object({ id: z.guid() });
+
+export const indexQuerySchema = z.object({
+  after: z.preprocess((after) => after || undefined, z.guid().optional()),
+});
 
 export const pageQuerySchema = z.object({
   since: z.preprocess((since) => since || MIN_TIME, boundedTimeSchema),

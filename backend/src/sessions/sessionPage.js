@@ -2,7 +2,8 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { sessions } from '../db/tables.js';
 
 const MAX_PAGE_SESSION_COUNT = 100;
-const MAX_PAGE_BYTES = 512 * 1024;
+/** After compression, a page of this size downloads within 10 s at 100 kbit/s, even if its notes are incompressible. */
+const MAX_PAGE_BYTES = 192 * 1024;
 
 /** Returns how many of the leading `changes` fit in a page. The first always does, so that paging advances. */
 const countFittingChanges = (changes) => {

@@ -1,68 +1,58 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import { createUserStore } from '../account/userStore.js';
 import { createInvalidTokenError } from '../auth/authenticator.js';
-import { sessions, users } from '../db/tables.js';
+import { ApiError } from '../http/ApiError.js';
+import { readSession } from './sessionReader.js';
+import { prepareUpsertQuery } from './upsertQuery.js';
 
-/**
- * Prepares one statement that advances the user's sync clock and stores the session unless it is outdated.
- *
- * Advancing the clock locks the user's row until commit. A user's `storedAt` values are therefore unique and become visible in
- * increasing order, even if the system clock goes back, so a reader that has seen one value has seen all earlier ones.
- */
-const prepareUpsertQuery = (db) => {
-  const advancedUser = db.$with('advanced_user').as(
-    db
-      .update(users)
-      .set({ syncClock: sql`greatest(clock_timestamp(), ${users.syncClock} + interval '1 millisecond')` })
-      .where(eq(users.id, sql.placeholder('userId')))
-      .returning({ id: users.id, syncClock: users.syncClock })
-  );
+const BYTES_PER_MB = 1024 * 1024;
 
-  const newRow = db
-    .select({
-      userId: advancedUser.id,
-      id: sql`${sql.placeholder('id')}`,
-      updatedAt: sql`${sql.placeholder('updatedAt')}`,
-      storedAt: advancedUser.syncClock,
-      recordJson: sql`${sql.placeholder('recordJson')}`,
-    })
-    .from(advancedUser);
+/** Deleting a session that the quota refused adds a tombstone, so tombstones have a higher limit. */
+const TOMBSTONE_QUOTA_FACTOR = 1.1;
 
-  return db
-    .with(advancedUser)
-    .insert(sessions)
-    .select(newRow)
-    .onConflictDoUpdate({
-      target: [sessions.userId, sessions.id],
-      set: { updatedAt: sql`excluded.updated_at`, storedAt: sql`excluded.stored_at`, recordJson: sql`excluded.record_json` },
-      setWhere: sql`excluded.updated_at > ${sessions.updatedAt}`,
-    })
-    .prepare('upsert_session');
-};
+/** Erases the content of a deleted session. `deleted` and `events` must be the last keys, for the column `sessions.deleted`. */
+const convertToStoredForm = ({ deleted, events, ...fields }) =>
+  deleted ? { ...fields, note: '', deleted, events: [] } : { ...fields, deleted, events };
 
-const eraseDeletedContent = (session) => (session.deleted ? { ...session, note: '', events: [] } : session);
-
-export const createSessionWriter = (db) => {
+export const createSessionWriter = ({ db, quotaMb }) => {
   const upsertQuery = prepareUpsertQuery(db);
+  const userStore = createUserStore(db);
+  const quotaBytes = quotaMb * BYTES_PER_MB;
+
+  /** Returns true if `session` was stored. */
+  const upsertSession = async (userId, session) => {
+    const recordJson = JSON.stringify(session);
+    const { rowCount } = await upsertQuery.execute({
+      userId,
+      id: session.id,
+      updatedAt: new Date(session.updatedAt).toISOString(),
+      recordJson,
+      byteCount: Buffer.byteLength(recordJson),
+      maxStoredBytes: session.deleted ? Math.round(quotaBytes * TOMBSTONE_QUOTA_FACTOR) : quotaBytes,
+    });
+    return rowCount === 1;
+  };
 
   /**
-   * Stores `session` unless the stored version has the same or a later `updatedAt`.
-   * Returns `{ applied: true }` if the stored version now equals `session`, and otherwise `{ applied: false, session }` with that version.
-   * `session` must come from `sessionSchema`, whose fixed key order gives equal records equal JSON.
+   * Stores `upload`, a result of `parseSession`, unless the stored version has the same or a later `updatedAt`.
+   * Returns `{ applied: true }` if the stored version now equals it, and otherwise `{ applied: false, session }` with that version.
+   * Throws `quota_exceeded` if the account has no space for it.
    */
-  const saveSession = async (userId, session) => {
-    const recordJson = JSON.stringify(eraseDeletedContent(session));
-    const updatedAt = new Date(session.updatedAt).toISOString();
-    const { rowCount } = await upsertQuery.execute({ userId, id: session.id, updatedAt, recordJson });
-    if (rowCount === 1) return { applied: true };
+  const saveSession = async (userId, upload) => {
+    const session = convertToStoredForm(upload);
+    if (await upsertSession(userId, session)) return { applied: true };
 
-    const [storedRow] = await db
-      .select()
-      .from(sessions)
-      .where(and(eq(sessions.userId, userId), eq(sessions.id, session.id)));
-    // The account was deleted after this request was authenticated.
-    if (!storedRow) throw createInvalidTokenError();
+    const storedSession = await readSession(db, { userId, id: session.id });
+    if (isDeepStrictEqual(storedSession, session)) return { applied: true };
 
-    return storedRow.recordJson === recordJson ? { applied: true } : { applied: false, session: JSON.parse(storedRow.recordJson) };
+    const isOutdated = storedSession !== null && Date.parse(storedSession.updatedAt) >= Date.parse(session.updatedAt);
+    if (isOutdated) return { applied: false, session: storedSession };
+
+    // The account can be deleted after this request was authenticated.
+    const hasAccount = await userStore.hasUser(userId);
+    if (!hasAccount) throw createInvalidTokenError();
+
+    throw new ApiError('quota_exceeded', `The session would exceed the account's quota of ${quotaMb} MB`);
   };
 
   return { saveSession };

@@ -1,5 +1,8 @@
+import { gzipSync } from 'node:zlib';
 import supertest from 'supertest';
 import { createUniqueEmail } from './fixtures.js';
+
+const gzipJson = (value) => gzipSync(JSON.stringify(value));
 
 /** Returns a client that sends `token` with every request. */
 export const createUserClient = (url, token) => {
@@ -10,6 +13,8 @@ export const createUserClient = (url, token) => {
     http,
     getPage,
     getSessions: async () => (await getPage()).sessions,
+    putGzippedSession: (session) =>
+      http.put(`/sessions/${session.id}`).type('json').set('Content-Encoding', 'gzip').serialize(gzipJson).send(session),
     putSession: (session) => http.put(`/sessions/${session.id}`).send(session),
   };
 };

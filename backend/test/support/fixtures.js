@@ -1,4 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+
+/** Bodies of `PUT /sessions/{id}` as release 1.0.0 of the app sent them, by name. */
+export const RELEASE_1_UPLOADS = JSON.parse(readFileSync(new URL('../data/release1Uploads.json', import.meta.url)));
 
 /** Valid configuration, apart from the URLs of the two servers. */
 export const BASE_ENVIRONMENT = {

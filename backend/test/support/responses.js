@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 
-/** Asserts the status and the error body of `response`. Omit `field` to assert that the error names none. */
+const RETRY_AFTER_STATUSES = [429, 503];
+
+/** Asserts the status and the error body of `response`, and that a 429 or 503 has Retry-After. Omit `field` if the error names none. */
 export const assertError = (response, { status, code, field }) => {
   const { error } = response.body;
   assert.deepEqual({ status: response.status, code: error?.code, field: error?.field }, { status, code, field });
+  if (RETRY_AFTER_STATUSES.includes(status)) assert.match(response.headers['retry-after'], /^\d+$/);
 };
 
 /** Calls `sendRequest(index)` `requestCount` times without waiting in between, and returns the responses. */

@@ -1,0 +1,2 @@
+ALTER TABLE "sessions" ADD COLUMN "deleted" boolean GENERATED ALWAYS AS (record_json like '%,"deleted":true,"events":[]}') STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "stored_bytes" bigint DEFAULT 0 NOT NULL;
