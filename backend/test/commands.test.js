@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
-import { execFile, spawn } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { createInterface } from 'node:readline';
 import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import supertest from 'supertest';
 import { createTemporaryDatabase, runQuery } from './support/database.js';
+import { START_SCRIPT_PATH, startServerProcess } from './support/serverProcess.js';
 import { startTestApi } from './support/testApi.js';
 
-const START_SCRIPT_PATH = fileURLToPath(new URL('../bin/start.js', import.meta.url));
 const MIGRATE_SCRIPT_PATH = fileURLToPath(new URL('../bin/migrate.js', import.meta.url));
 
 const runScript = (scriptPath, env) => promisify(execFile)(process.execPath, [scriptPath], { env });
@@ -22,20 +21,8 @@ describe('bin/start.js', () => {
   });
   after(() => api?.stop());
 
-  const startServerProcess = async (testContext) => {
-    const child = spawn(process.execPath, [START_SCRIPT_PATH], {
-      env: { ...api.environment, PORT: '0' },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    testContext.after(() => child.kill('SIGKILL'));
-    const logLines = createInterface({ input: child.stdout })[Symbol.asyncIterator]();
-    const readLogEntry = async () => JSON.parse((await logLines.next()).value);
-    const { port } = await readLogEntry();
-    return { child, readLogEntry, url: `http://127.0.0.1:${port}` };
-  };
-
   it('passes the health check', async (testContext) => {
-    const { url } = await startServerProcess(testContext);
+    const { url } = await startServerProcess(testContext, api.environment);
 
     await supertest(url).get('/health').expect(200, { status: 'ok' });
   });
@@ -49,7 +36,7 @@ describe('bin/start.js', () => {
 
   for (const signal of ['SIGINT', 'SIGTERM']) {
     it(`exits with code 0 on ${signal}`, async (testContext) => {
-      const { child } = await startServerProcess(testContext);
+      const { child } = await startServerProcess(testContext, api.environment);
 
       child.kill(signal);
 
@@ -58,7 +45,7 @@ describe('bin/start.js', () => {
   }
 
   it('completes a request in progress after SIGTERM', async (testContext) => {
-    const { child, readLogEntry, url } = await startServerProcess(testContext);
+    const { child, readLogEntry, url } = await startServerProcess(testContext, api.environment);
     const upload = request(`${url}/diagnostics`, {
       method: 'POST',
       headers: { 'Content-Type': 'application/json', Expect: '100-continue' },

@@ -27,6 +27,18 @@ describe('logging', () => {
     assert.deepEqual(fields, { method: 'PUT', route: '/sessions/:id', status: 200, msg: 'request completed' });
   });
 
+  for (const encoding of ['identity', 'gzip']) {
+    it(`logs an upload in ${encoding} encoding that the client aborts`, async () => {
+      const instance = await api.startInstance();
+      const user = await instance.signIn();
+
+      await user.sendAbortedUpload(buildSession(), encoding);
+
+      const { method, route } = await instance.waitForLogEntry('request aborted');
+      assert.deepEqual({ method, route }, { method: 'PUT', route: '/sessions/:id' });
+    });
+  }
+
   it('omits the email, code and token of a sign-in', async () => {
     const { email, code, token } = await api.signIn();
 

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
+import { gzipSync } from 'node:zlib';
+import { buildSession } from './support/fixtures.js';
 import { assertError } from './support/responses.js';
 import { startTestApi } from './support/testApi.js';
 
@@ -22,6 +24,28 @@ describe('malformed requests', () => {
   ]) {
     it(`rejects ${description}`, async () => {
       const response = await api.http.post('/auth/request-code').type('json').set(headers).send(body);
+
+      assertError(response, { status: 400, code: 'invalid_request', field: 'body' });
+    });
+  }
+
+  const session = buildSession();
+  const sessionJson = JSON.stringify(session);
+
+  for (const [description, body, headers] of [
+    ['no body', '', {}],
+    ['truncated JSON', sessionJson.slice(0, -1), {}],
+    ['JSON null', 'null', {}],
+    ['8 MB of nested arrays', '['.repeat(8 * 1024 * 1024), {}],
+    ['a content type other than JSON', sessionJson, { 'Content-Type': 'text/plain' }],
+    ['UTF-16', Buffer.from(sessionJson, 'utf16le'), { 'Content-Type': 'application/json; charset=utf-16le' }],
+    ['a body that does not match its Content-Encoding', sessionJson, { 'Content-Encoding': 'gzip' }],
+    ['truncated gzip', gzipSync(sessionJson).subarray(0, -1), { 'Content-Encoding': 'gzip' }],
+  ]) {
+    it(`rejects an upload with ${description}`, async () => {
+      const user = await api.signIn();
+
+      const response = await user.http.put(`/sessions/${session.id}`).type('json').set(headers).serialize(Buffer.from).send(body);
 
       assertError(response, { status: 400, code: 'invalid_request', field: 'body' });
     });

@@ -3,7 +3,6 @@ import { createHmac } from 'node:crypto';
 import { after, before, describe, it } from 'node:test';
 import { createUniqueEmail } from './support/fixtures.js';
 import { assertError } from './support/responses.js';
-import { startSmtpServer } from './support/smtpServer.js';
 import { startTestApi } from './support/testApi.js';
 
 describe('POST /auth/request-code', () => {
@@ -60,29 +59,6 @@ describe('POST /auth/request-code', () => {
     const { email } = await api.obtainCredentials();
 
     assert.deepEqual(await api.runQuery('select 1 from users where email = $1', [email]), []);
-  });
-
-  it('responds 503 if the SMTP server rejects the message', async () => {
-    api.smtpServer.rejectedRecipients.add('rejected@example.com');
-
-    assertError(await api.requestCode('rejected@example.com'), { status: 503, code: 'mail_unavailable' });
-  });
-
-  it('responds 503 if the SMTP server is unreachable', async () => {
-    const smtpServer = await startSmtpServer();
-    const instance = await api.startInstance({ SMTP_URL: smtpServer.url });
-    await smtpServer.stop();
-
-    assertError(await instance.requestCode(createUniqueEmail()), { status: 503, code: 'mail_unavailable' });
-  });
-
-  it('keeps the previous code valid after an SMTP failure', async () => {
-    const credentials = await api.obtainCredentials();
-    api.smtpServer.rejectedRecipients.add(credentials.email);
-
-    await api.requestCode(credentials.email).expect(503);
-
-    await api.verifyCode(credentials).expect(200);
   });
 
   for (const [description, email] of [

@@ -62,11 +62,28 @@ describe('POST /auth/verify', () => {
     assertError(await api.verifyCode({ email: createUniqueEmail(), code }), INVALID_CODE);
   });
 
-  it('rejects a code that a newer one has replaced', async () => {
-    const replacedCredentials = await api.obtainCredentials();
-    await api.requestCode(replacedCredentials.email).expect(204);
+  it('accepts an earlier code after a second request', async () => {
+    const earlierCredentials = await api.obtainCredentials();
+    await api.requestCode(earlierCredentials.email).expect(204);
 
-    assertError(await api.verifyCode(replacedCredentials), INVALID_CODE);
+    await api.verifyCode(earlierCredentials).expect(200);
+  });
+
+  it('does not extend the lifetime of an earlier code for a second request', async () => {
+    const earlierCredentials = await api.obtainCredentials();
+    await backdateCodes('9 minutes');
+    await api.requestCode(earlierCredentials.email).expect(204);
+    await backdateCodes('1 minute');
+
+    assertError(await api.verifyCode(earlierCredentials), INVALID_CODE);
+  });
+
+  it('does not reset the attempt count of an earlier code for a second request', async () => {
+    const earlierCredentials = await api.obtainCredentials();
+    await sendWrongCodes(earlierCredentials, 5);
+    await api.requestCode(earlierCredentials.email).expect(204);
+
+    assertError(await api.verifyCode(earlierCredentials), INVALID_CODE);
   });
 
   it('rejects a used code', async () => {
@@ -117,7 +134,7 @@ describe('POST /auth/verify', () => {
     assert.deepEqual(countStatuses(responses), { 400: 5, 429: 7 });
   });
 
-  it('resets the attempt count for a new code', async () => {
+  it('gives a new code its own attempts', async () => {
     const credentials = await api.obtainCredentials();
     await sendWrongCodes(credentials, 6);
 

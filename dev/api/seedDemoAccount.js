@@ -2,8 +2,8 @@ import { createUserStore } from '../../backend/src/account/userStore.js';
 import { DEFAULT_ACCOUNT_QUOTA_MB } from '../../backend/src/config.js';
 import { connectDatabase } from '../../backend/src/db/connection.js';
 import { createLogger } from '../../backend/src/logger.js';
-import { parseSession } from '../../backend/src/sessions/parseSession.js';
 import { createSessionWriter } from '../../backend/src/sessions/sessionWriter.js';
+import { parseUpload } from '../../backend/src/sessions/upload/parseUpload.js';
 import { generateSession } from './generateSession.js';
 
 export const DEMO_EMAIL = 'demo@example.com';
@@ -54,8 +54,9 @@ export const seedDemoAccount = async (databaseUrl) => {
     const user = await createUserStore(db).findOrCreateUser(DEMO_EMAIL);
     const sessionWriter = createSessionWriter({ db, quotaMb: DEFAULT_ACCOUNT_QUOTA_MB });
     for (const options of DEMO_SESSION_OPTIONS) {
-      const upload = generateSession(options);
-      await sessionWriter.saveSession(user.id, parseSession(upload));
+      const json = JSON.stringify(generateSession(options));
+      const upload = parseUpload(Buffer.from(json));
+      await sessionWriter.saveSession(user.id, upload);
     }
   } finally {
     await db.$client.end();

@@ -12,40 +12,52 @@ export const generateCode = () => String(randomInt(10 ** CODE_LENGTH)).padStart(
 
 const createInvalidCodeError = () => new ApiError('invalid_code', 'code: is wrong, expired or already used', { field: 'code' });
 
+/** The client need not wait before it requests a new code. */
+const createTooManyAttemptsError = () =>
+  new ApiError('too_many_attempts', `code: has had its ${MAX_ATTEMPT_COUNT} attempts`, { field: 'code', retryAfterSec: 0 });
+
 export const createCodeStore = ({ db, secret }) => {
   const computeHmacs = ({ email, code }) => ({ emailHmac: computeHmac(secret, email), codeHmac: computeHmac(secret, `${email}:${code}`) });
 
-  /** Makes `code` the only valid code for `email`. */
+  /** Earlier codes of `email` stay valid, because emails can arrive late and in any order. */
   const saveCode = async ({ email, code }) => {
-    const { emailHmac, codeHmac } = computeHmacs({ email, code });
-    const values = { codeHmac, attemptCount: 0, expiresAt: sql`now() + make_interval(mins => ${CODE_LIFETIME_MINUTES})` };
+    const hmacs = computeHmacs({ email, code });
+    const values = { attemptCount: 0, expiresAt: sql`now() + make_interval(mins => ${CODE_LIFETIME_MINUTES})` };
     await db
       .insert(signInCodes)
-      .values({ emailHmac, ...values })
-      .onConflictDoUpdate({ target: signInCodes.emailHmac, set: values });
+      .values({ ...hmacs, ...values })
+      .onConflictDoUpdate({ target: [signInCodes.emailHmac, signInCodes.codeHmac], set: values });
+  };
+
+  /** Returns true if `code` existed. */
+  const deleteCode = async ({ email, code }) => {
+    const { emailHmac, codeHmac } = computeHmacs({ email, code });
+    const isSameCode = and(eq(signInCodes.emailHmac, emailHmac), eq(signInCodes.codeHmac, codeHmac));
+    const { rowCount } = await db.delete(signInCodes).where(isSameCode);
+    return rowCount > 0;
   };
 
   /**
-   * Deletes the code of `email` if it equals `code`. Otherwise throws `invalid_code` or `too_many_attempts`.
-   * Safe under concurrent requests: each increments the count before it compares, and only one can delete the row.
+   * Deletes `code` if it is valid for `email`. Otherwise throws `invalid_code` or `too_many_attempts`.
+   * An attempt counts against every unexpired code of `email`, so no code is compared with more than MAX_ATTEMPT_COUNT inputs.
+   * Safe under concurrent requests: each increments the counts before it compares, and only one can delete the row.
    */
   const consumeCode = async ({ email, code }) => {
     const { emailHmac, codeHmac } = computeHmacs({ email, code });
-    const isCurrentCode = and(eq(signInCodes.emailHmac, emailHmac), gt(signInCodes.expiresAt, sql`now()`));
-
-    const [currentCode] = await db
+    const unexpiredRows = await db
       .update(signInCodes)
       .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
-      .where(isCurrentCode)
+      .where(and(eq(signInCodes.emailHmac, emailHmac), gt(signInCodes.expiresAt, sql`now()`)))
       .returning();
-    if (!currentCode) throw createInvalidCodeError();
-    if (currentCode.attemptCount > MAX_ATTEMPT_COUNT) {
-      throw new ApiError('too_many_attempts', `code: has had its ${MAX_ATTEMPT_COUNT} attempts`, { field: 'code', retryAfterSec: 0 });
-    }
+    if (unexpiredRows.length === 0) throw createInvalidCodeError();
 
-    const { rowCount } = await db.delete(signInCodes).where(and(isCurrentCode, eq(signInCodes.codeHmac, codeHmac)));
-    if (rowCount === 0) throw createInvalidCodeError();
+    const validRows = unexpiredRows.filter((row) => row.attemptCount <= MAX_ATTEMPT_COUNT);
+    if (validRows.length === 0) throw createTooManyAttemptsError();
+    if (!validRows.some((row) => row.codeHmac === codeHmac)) throw createInvalidCodeError();
+
+    const isDeleted = await deleteCode({ email, code });
+    if (!isDeleted) throw createInvalidCodeError();
   };
 
-  return { saveCode, consumeCode };
+  return { saveCode, deleteCode, consumeCode };
 };

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import { ApiError } from '../http/ApiError.js';
 import { CODE_LIFETIME_MINUTES } from './codeStore.js';
@@ -5,6 +6,14 @@ import { CODE_LIFETIME_MINUTES } from './codeStore.js';
 /** Shorter than the app's 10 s request timeout. */
 const SMTP_TIMEOUT_MS = 7000;
 const RETRY_AFTER_SEC = 30;
+
+/** `mayBeDelivered` is true if the message was submitted and the SMTP server neither accepted nor refused it. */
+class MailError extends ApiError {
+  constructor({ mayBeDelivered, cause }) {
+    super('mail_unavailable', 'The SMTP server did not confirm the message', { retryAfterSec: RETRY_AFTER_SEC, cause });
+    this.mayBeDelivered = mayBeDelivered;
+  }
+}
 
 const formatMessageText = (code) =>
   [
@@ -22,15 +31,15 @@ export const createMailer = ({ smtpUrl, from }) => {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  /** Throws `mail_unavailable` unless the SMTP server accepts the message. */
+  /** Throws a MailError unless the SMTP server accepts the message. */
   const sendSignInCode = async ({ email, code }) => {
+    // The transport reads this stream only after it has connected and authenticated.
+    const textStream = Readable.from(formatMessageText(code));
     try {
-      await transport.sendMail({ from, to: email, subject: `${code} is your Steady CPR sign-in code`, text: formatMessageText(code) });
+      await transport.sendMail({ from, to: email, subject: `${code} is your Steady CPR sign-in code`, text: textStream });
     } catch (error) {
-      throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', {
-        retryAfterSec: RETRY_AFTER_SEC,
-        cause: error,
-      });
+      const isRefused = error.responseCode !== undefined;
+      throw new MailError({ mayBeDelivered: textStream.readableDidRead && !isRefused, cause: error });
     }
   };
 

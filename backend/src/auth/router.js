@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { createUserStore } from '../account/userStore.js';
-import { createJsonParser } from '../http/jsonParser.js';
+import { parseJsonBody } from '../http/jsonParser.js';
 import { parseInput } from '../http/validation.js';
 import { createCodeStore, generateCode } from './codeStore.js';
 import { requestCodeSchema, verifySchema } from './schemas.js';
@@ -13,18 +13,29 @@ export const createAuthRouter = ({ config, db, mailer, requireToken, tokenStore 
   const verifyLimiter = createSignInLimiter({ config, db, name: 'verify', maxRequestsPerEmail: 15 });
   const router = Router();
 
-  router.post('/auth/request-code', createJsonParser(), async (request, response) => {
+  /** A request is refunded only together with its code, so the rate limit always bounds the number of valid codes. */
+  const revertCodeRequest = async ({ email, code }) => {
+    await codeStore.deleteCode({ email, code });
+    await requestCodeLimiter.refundRequest(email);
+  };
+
+  router.post('/auth/request-code', parseJsonBody, async (request, response) => {
     const { email } = parseInput(requestCodeSchema, request.body);
     await requestCodeLimiter.countRequest({ ip: request.ip, email });
 
-    // Sent before it is saved, so that an SMTP failure leaves the previous code valid.
+    // Saved before it is sent, because the email can arrive before the SMTP server confirms it, or without a confirmation.
     const code = generateCode();
-    await mailer.sendSignInCode({ email, code });
     await codeStore.saveCode({ email, code });
+    try {
+      await mailer.sendSignInCode({ email, code });
+    } catch (error) {
+      if (!error.mayBeDelivered) await revertCodeRequest({ email, code });
+      throw error;
+    }
     response.sendStatus(204);
   });
 
-  router.post('/auth/verify', createJsonParser(), async (request, response) => {
+  router.post('/auth/verify', parseJsonBody, async (request, response) => {
     const { email, code } = parseInput(verifySchema, request.body);
     await verifyLimiter.countRequest({ ip: request.ip, email });
 

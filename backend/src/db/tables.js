@@ -18,12 +18,16 @@ const createUserIdColumn = () =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
-export const signInCodes = pgTable('sign_in_codes', {
-  emailHmac: text('email_hmac').primaryKey(),
-  codeHmac: text('code_hmac').notNull(),
-  attemptCount: integer('attempt_count').notNull(),
-  expiresAt: createTimeColumn('expires_at').notNull(),
-});
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    emailHmac: text('email_hmac').notNull(),
+    codeHmac: text('code_hmac').notNull(),
+    attemptCount: integer('attempt_count').notNull(),
+    expiresAt: createTimeColumn('expires_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.emailHmac, table.codeHmac] })]
+);
 
 export const tokens = pgTable(
   'tokens',

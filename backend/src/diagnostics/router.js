@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { diagnostics } from '../db/tables.js';
-import { createJsonParser } from '../http/jsonParser.js';
+import { parseJsonBody } from '../http/jsonParser.js';
 import { createRateLimiter } from '../http/rateLimiter.js';
 import { parseInput } from '../http/validation.js';
 
@@ -17,7 +17,7 @@ const reportSchema = z.object({
 export const createDiagnosticsRouter = ({ db }) => {
   const rateLimiter = createRateLimiter(db, { name: 'diagnostics', maxRequestCount: MAX_REPORTS_PER_WINDOW });
 
-  return Router().post('/diagnostics', createJsonParser(), async (request, response) => {
+  return Router().post('/diagnostics', parseJsonBody, async (request, response) => {
     const report = parseInput(reportSchema, request.body);
     // One counter for all clients bounds the table without storing anything derived from an IP address.
     await rateLimiter.countRequest('all');

@@ -27,5 +27,7 @@ export const createRateLimiter = (db, { name, maxRequestCount }) => {
     }
   };
 
-  return { countRequest };
+  const refundRequest = (key) => limiter.reward(key);
+
+  return { countRequest, refundRequest };
 };

@@ -10,43 +10,39 @@ const BYTES_PER_MB = 1024 * 1024;
 /** Deleting a session that the quota refused adds a tombstone, so tombstones have a higher limit. */
 const TOMBSTONE_QUOTA_FACTOR = 1.1;
 
-/** Erases the content of a deleted session. `deleted` and `events` must be the last keys, for the column `sessions.deleted`. */
-const convertToStoredForm = ({ deleted, events, ...fields }) =>
-  deleted ? { ...fields, note: '', deleted, events: [] } : { ...fields, deleted, events };
-
 export const createSessionWriter = ({ db, quotaMb }) => {
   const upsertQuery = prepareUpsertQuery(db);
   const userStore = createUserStore(db);
   const quotaBytes = quotaMb * BYTES_PER_MB;
 
-  /** Returns true if `session` was stored. */
-  const upsertSession = async (userId, session) => {
-    const recordJson = JSON.stringify(session);
+  /** Returns true if the session was stored. */
+  const upsertSession = async (userId, { id, updatedAt, deleted, jsonBytes }) => {
+    const maxStoredBytes = deleted ? Math.round(quotaBytes * TOMBSTONE_QUOTA_FACTOR) : quotaBytes;
     const { rowCount } = await upsertQuery.execute({
       userId,
-      id: session.id,
-      updatedAt: new Date(session.updatedAt).toISOString(),
-      recordJson,
-      byteCount: Buffer.byteLength(recordJson),
-      maxStoredBytes: session.deleted ? Math.round(quotaBytes * TOMBSTONE_QUOTA_FACTOR) : quotaBytes,
+      id,
+      updatedAt: updatedAt.toISOString(),
+      recordJson: jsonBytes,
+      byteCount: jsonBytes.length,
+      maxStoredBytes,
     });
     return rowCount === 1;
   };
 
   /**
-   * Stores `upload`, a result of `parseSession`, unless the stored version has the same or a later `updatedAt`.
+   * Stores `upload`, a result of `parseUpload`, unless the stored version has the same or a later `updatedAt`.
    * Returns `{ applied: true }` if the stored version now equals it, and otherwise `{ applied: false, session }` with that version.
    * Throws `quota_exceeded` if the account has no space for it.
    */
   const saveSession = async (userId, upload) => {
-    const session = convertToStoredForm(upload);
-    if (await upsertSession(userId, session)) return { applied: true };
+    const isStored = await upsertSession(userId, upload);
+    if (isStored) return { applied: true };
 
-    const storedSession = await readSession(db, { userId, id: session.id });
-    if (isDeepStrictEqual(storedSession, session)) return { applied: true };
-
-    const isOutdated = storedSession !== null && Date.parse(storedSession.updatedAt) >= Date.parse(session.updatedAt);
-    if (isOutdated) return { applied: false, session: storedSession };
+    const storedSession = await readSession(db, { userId, id: upload.id });
+    if (storedSession && new Date(storedSession.updatedAt) >= upload.updatedAt) {
+      const uploadedSession = JSON.parse(upload.jsonBytes.toString());
+      return isDeepStrictEqual(storedSession, uploadedSession) ? { applied: true } : { applied: false, session: storedSession };
+    }
 
     // The account can be deleted after this request was authenticated.
     const hasAccount = await userStore.hasUser(userId);

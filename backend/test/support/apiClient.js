@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import supertest from 'supertest';
+import { sendAbortedUpload } from './abortedUpload.js';
 import { createUniqueEmail } from './fixtures.js';
 
 const gzipJson = (value) => gzipSync(JSON.stringify(value));
@@ -15,6 +16,7 @@ export const createUserClient = (url, token) => {
     getSessions: async () => (await getPage()).sessions,
     putGzippedSession: (session) =>
       http.put(`/sessions/${session.id}`).type('json').set('Content-Encoding', 'gzip').serialize(gzipJson).send(session),
+    sendAbortedUpload: (session, encoding) => sendAbortedUpload({ url, token, session, encoding }),
     putSession: (session) => http.put(`/sessions/${session.id}`).send(session),
   };
 };

@@ -1,9 +1,7 @@
-import { setTimeout } from 'node:timers/promises';
 import { Client } from 'pg';
 import { runQuery } from './database.js';
+import { waitUntil } from './waitUntil.js';
 
-const POLL_INTERVAL_MS = 20;
-const MAX_POLL_COUNT = 500;
 const BLOCKED_QUERIES_STATEMENT = "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
 
 /** Runs `statement` in a transaction that holds its locks until `commit`, so that a test can force an order on concurrent requests. */
@@ -14,13 +12,15 @@ export const openTransaction = async (databaseUrl, statement, parameters) => {
   await client.query(statement, parameters);
 
   const waitForBlockedQueries = async (expectedCount) => {
-    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
-      const rows = await runQuery(databaseUrl, BLOCKED_QUERIES_STATEMENT);
-      if (rows.length === expectedCount) return;
-      await setTimeout(POLL_INTERVAL_MS);
+    try {
+      await waitUntil(`${expectedCount} queries are blocked`, async () => {
+        const rows = await runQuery(databaseUrl, BLOCKED_QUERIES_STATEMENT);
+        return rows.length === expectedCount;
+      });
+    } catch (error) {
+      await client.end();
+      throw error;
     }
-    await client.end();
-    throw new Error(`The number of blocked queries did not reach expectedCount ${expectedCount}`);
   };
 
   const commit = async () => {

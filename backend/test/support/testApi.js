@@ -7,10 +7,15 @@ import { createApiClient } from './apiClient.js';
 import { createTemporaryDatabase, runQuery } from './database.js';
 import { BASE_ENVIRONMENT } from './fixtures.js';
 import { startSmtpServer } from './smtpServer.js';
+import { waitUntil } from './waitUntil.js';
 
-/** Starts the real backend on loopback with its own database and SMTP server, and returns a client for it. */
-export const startTestApi = async () => {
+/**
+ * Starts the real backend on loopback with its own database and SMTP server, and returns a client for it.
+ * The optional `seedDatabase(databaseUrl)` runs before the migrations.
+ */
+export const startTestApi = async ({ seedDatabase } = {}) => {
   const database = await createTemporaryDatabase();
+  await seedDatabase?.(database.url);
   await migrateDatabase(database.url);
   const smtpServer = await startSmtpServer();
   const environment = { ...BASE_ENVIRONMENT, DATABASE_URL: database.url, SMTP_URL: smtpServer.url };
@@ -23,7 +28,10 @@ export const startTestApi = async () => {
     const backend = createBackend({ config: parseConfig({ ...environment, ...environmentOverrides }), logger });
     const httpServer = await startHttpServer(backend.app, { port: 0, host: '127.0.0.1' });
     instances.push({ backend, httpServer });
-    return { ...createApiClient(`http://127.0.0.1:${httpServer.port}`, smtpServer), logLines };
+
+    const findLogEntry = (message) => logLines.map((line) => JSON.parse(line)).find((entry) => entry.msg === message);
+    const waitForLogEntry = (message) => waitUntil(`the log has "${message}"`, () => findLogEntry(message));
+    return { ...createApiClient(`http://127.0.0.1:${httpServer.port}`, smtpServer), logLines, waitForLogEntry };
   };
 
   const stop = async () => {

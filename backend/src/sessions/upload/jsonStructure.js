@@ -1,4 +1,4 @@
-import { createFieldError } from './validation.js';
+import { createFieldError } from '../../http/validation.js';
 
 const MAX_DEPTH = 8;
 const MAX_VALUE_COUNT = 500_000;

@@ -1,5 +1,5 @@
-import { createFieldError, parseInput } from '../http/validation.js';
-import { eventSchema, sessionSchema } from './schemas.js';
+import { createFieldError, parseInput } from '../../http/validation.js';
+import { eventSchema, sessionSchema } from '../schemas.js';
 
 const MAX_KEY_LENGTH = 64;
 const MAX_STRING_LENGTH = 2000;
