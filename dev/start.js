@@ -1,16 +1,20 @@
+// Usage: npm run dev [-- --online]
 import { networkInterfaces } from 'node:os';
-import { concurrently } from 'concurrently';
+import { parseArgs } from 'node:util';
 import getPort, { portNumbers } from 'get-port';
 import qrCode from 'qrcode-terminal';
 import { EXPO_ENVIRONMENT } from './expoCli.js';
+import { runCommands } from './launcher/runCommands.js';
 import { APP_DIRECTORY, DEV_DIRECTORY } from './paths.js';
 
 const findFreePort = (preferredPort) => getPort({ port: portNumbers(preferredPort, preferredPort + 100) });
 
-const findLanAddress = () =>
-  Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+const findLanAddress = () => {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+};
+
+const { values: options } = parseArgs({ options: { online: { type: 'boolean' } } });
 
 const previewPort = await findFreePort(8081);
 const phonePort = await findFreePort(8082);
@@ -22,24 +26,27 @@ qrCode.generate(phoneUrl, { small: true });
 console.log(`Browser preview:  http://localhost:${previewPort}`);
 console.log(`Phone (Expo Go):  ${phoneUrl}\n`);
 
-const { result } = concurrently(
-  [
-    {
-      name: 'preview',
-      command: `expo start --port ${previewPort}`,
-      cwd: DEV_DIRECTORY,
-      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}` },
-    },
-    {
-      name: 'phone',
-      command: `expo start --port ${phonePort}`,
-      cwd: APP_DIRECTORY,
-      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: `http://${lanAddress}:${apiPort}`, REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress },
-    },
-    { name: 'api', command: 'node api/start.js', cwd: DEV_DIRECTORY, env: { API_PORT: apiPort } },
-  ],
-  { killOthersOn: ['failure'] }
-);
+const previewCommand = {
+  name: 'preview',
+  command: `expo start --port ${previewPort}`,
+  cwd: DEV_DIRECTORY,
+  env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}` },
+};
 
-// Each failed command has already printed its own error.
-await result.catch(() => (process.exitCode = 1));
+const phoneCommand = {
+  name: 'phone',
+  command: `expo start --port ${phonePort}`,
+  cwd: APP_DIRECTORY,
+  env: {
+    ...EXPO_ENVIRONMENT,
+    // Expo Go on an iPhone requires an Expo CLI that is online and signed in to the same account.
+    EXPO_OFFLINE: options.online ? '0' : '1',
+    EXPO_PUBLIC_API_URL: `http://${lanAddress}:${apiPort}`,
+    REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+  },
+};
+
+const apiCommand = { name: 'api', command: 'node api/start.js', cwd: DEV_DIRECTORY, env: { API_PORT: apiPort } };
+
+const isSuccessful = await runCommands({ requiredCommands: [previewCommand, phoneCommand], optionalCommands: [apiCommand] });
+process.exitCode = isSuccessful ? 0 : 1;

@@ -6,7 +6,7 @@ import { after, before, describe, it } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import supertest from 'supertest';
-import { createTemporaryDatabase, runQuery } from './support/database.js';
+import { createTemporaryDatabase, runQuery } from '../tooling/database.js';
 import { START_SCRIPT_PATH, startServerProcess } from './support/serverProcess.js';
 import { startTestApi } from './support/testApi.js';
 

@@ -1,9 +1,10 @@
 import { escapeIdentifier } from 'pg';
-import { DEFAULT_SERVER_URL, getDatabaseName, replaceDatabaseName, runMaintenanceQuery } from '../../backend/test/support/database.js';
+import { getDatabaseName, getServerUrl, replaceDatabaseName, runMaintenanceQuery } from '../../backend/tooling/database.js';
 
-export { createTemporaryDatabase, DatabaseConnectionError, runQuery } from '../../backend/test/support/database.js';
+const DEV_DATABASE_NAME = 'steady_cpr_dev';
 
-export const DEFAULT_DATABASE_URL = replaceDatabaseName(DEFAULT_SERVER_URL, 'steady_cpr_dev');
+/** Ignores the database name in DATABASE_URL, so that the demo account never reaches a real database. */
+export const getDevDatabaseUrl = (environment) => replaceDatabaseName(getServerUrl(environment), DEV_DATABASE_NAME);
 
 export const createDatabaseIfMissing = async (databaseUrl) => {
   const name = getDatabaseName(databaseUrl);

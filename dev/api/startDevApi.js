@@ -9,7 +9,7 @@ import { allowCrossOrigin } from './allowCrossOrigin.js';
 import { createDatabaseIfMissing } from './database.js';
 import { startSmtpCatcher } from './smtpCatcher.js';
 
-export { createTemporaryDatabase } from './database.js';
+export { createTemporaryDatabase } from '../../backend/tooling/database.js';
 
 const DEV_ENVIRONMENT = {
   MAIL_FROM: 'Steady CPR <no-reply@example.com>',
@@ -22,7 +22,7 @@ const DEV_ENVIRONMENT = {
 /**
  * Serves the real backend, with CORS headers, on `port` (any free port by default) of all interfaces.
  * Creates and migrates the database at `databaseUrl`, and passes each emailed code to `onSignInCode({ email, code })`.
- * Throws DatabaseConnectionError if PostgreSQL is unreachable.
+ * Throws DatabaseSetupError if PostgreSQL is unreachable.
  */
 export const startDevApi = async ({ databaseUrl, port = 0, onSignInCode }) => {
   await createDatabaseIfMissing(databaseUrl);

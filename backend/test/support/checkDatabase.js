@@ -1,5 +1,5 @@
 // Runs before the tests, so that an unusable PostgreSQL server gives one message instead of one failure for each test.
-import { createTemporaryDatabase } from './database.js';
+import { createTemporaryDatabase } from '../../tooling/database.js';
 
 try {
   const database = await createTemporaryDatabase();

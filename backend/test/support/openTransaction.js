@@ -1,5 +1,5 @@
 import { Client } from 'pg';
-import { runQuery } from './database.js';
+import { runQuery } from '../../tooling/database.js';
 import { waitUntil } from './waitUntil.js';
 
 const BLOCKED_QUERIES_STATEMENT = "select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { computeHmac } from '../../src/auth/hmac.js';
-import { runQuery } from './database.js';
+import { runQuery } from '../../tooling/database.js';
 import { BASE_ENVIRONMENT, RELEASE_1_UPLOADS } from './fixtures.js';
 
 const omitSyncState = ({ syncState, ...session }) => session;
