@@ -14,7 +14,7 @@ const layerZones = APP_LAYERS.slice(1).map((layer, index) => ({
 
 const workspaceZones = [
   { target: ['app', 'backend'], from: 'dev', message: 'Shipped workspaces must not import development tooling.' },
-  { target: 'app/src', from: ['app/test', 'backend'] },
+  { target: 'app/src', from: ['app/simulation', 'app/test', 'backend'] },
   { target: 'backend/src', from: ['backend/test', 'app'] },
 ];
 

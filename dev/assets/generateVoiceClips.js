@@ -1,13 +1,10 @@
 // Requires festival with the festvox-us-slt-hts voice, and ffmpeg. Only clips whose transcript changed are generated again.
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { APP_DIRECTORY } from '../paths.js';
+import { getClipPath, hashTranscript, MANIFEST_PATH, readManifest, VOICE_DIRECTORY } from './voiceClips.js';
 
-const { hashTranscript, VOICE_LINES } = await import('../../app/test/support/voiceLines.js');
-
-const VOICE_DIRECTORY = path.join(APP_DIRECTORY, 'assets/audio/voice');
-const MANIFEST_PATH = path.join(VOICE_DIRECTORY, 'manifest.json');
+const { VOICE_LINES } = await import('../../app/src/config/voiceLines.js');
 
 /** Applied in order to text that festival mispronounces. */
 const RESPELLINGS = [
@@ -32,8 +29,6 @@ const AUDIO_FILTERS = [
 ].join(',');
 const ENCODING_ARGS = ['-ac', '1', '-ar', '32000', '-c:a', 'aac', '-b:a', '48k', '-movflags', '+faststart'];
 
-const getClipPath = (audioFile) => path.join(VOICE_DIRECTORY, `${audioFile}.m4a`);
-
 const generateClip = ({ audioFile, speech }) => {
   const text = RESPELLINGS.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), speech);
   const wavePath = path.join(VOICE_DIRECTORY, `${audioFile}.wav`);
@@ -53,7 +48,7 @@ const generateClip = ({ audioFile, speech }) => {
   return { transcriptHash: hashTranscript(speech), durationSec: Number(Number(duration).toFixed(2)) };
 };
 
-const previousManifest = JSON.parse(readFileSync(MANIFEST_PATH, 'utf8'));
+const previousManifest = readManifest();
 const manifest = {};
 
 for (const line of VOICE_LINES.toSorted((first, second) => first.audioFile.localeCompare(second.audioFile))) {

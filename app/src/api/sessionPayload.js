@@ -1,3 +1,5 @@
+import { recordSchema } from '../domain/recordSchema';
+
 const MAX_EVENT_COUNT = 50000;
 const EVENT_INDEX_DIGITS = 8;
 
@@ -21,6 +23,6 @@ export const serializeSession = ({ record, events }) => {
 };
 
 export const deserializeSession = ({ events, ...record }) => ({
-  record,
-  events: events.map(({ at, type, value }) => ({ at, type, value })),
+  record: recordSchema.parse(record),
+  events: events.map(({ id, sessionId, ...event }) => event),
 });

@@ -6,6 +6,8 @@ const WATCH_STEPS = [
 const RECOVERY_POSITION = {
   title: 'Recovery position',
   image: 'recovery-position',
+  speech: 'If they are not injured, roll them onto their side. Watch their breathing. If it stops, restart CPR.',
+  audioFile: 'recovery-position',
   warning: 'Only if they breathe normally and are not injured. Gasping is not normal breathing.',
   steps: [
     '**Roll them onto their side**, with the top knee bent so that they stay there.',
@@ -14,14 +16,15 @@ const RECOVERY_POSITION = {
   ],
 };
 
-// The recovery-position illustration does not apply to infants.
 const INFANT_RECOVERY = {
-  title: 'Keep the airway open',
-  image: 'check-infant',
+  title: 'Hold the baby',
+  image: 'hold-infant',
+  speech: 'Hold the baby on their side. Watch their breathing. If it stops, restart CPR.',
+  audioFile: 'recovery-infant',
   warning: 'Only if the baby breathes normally. Gasping is not normal breathing.',
   steps: [
-    'Keep the baby’s **head level and chin lifted**, with nothing over the face.',
-    'Ask the call handler how to hold the baby.',
+    '**Hold the baby on their side** in your arms, and support the head.',
+    'Keep the **chin off the chest**, with nothing over the face.',
     ...WATCH_STEPS,
   ],
 };

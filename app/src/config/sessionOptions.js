@@ -1,15 +1,30 @@
+import { PROTOCOLS } from './protocols';
+import { DRILLS, INPUT_MODES, VIEW_MODES } from './sessionModel';
+
+export const AGE_GROUP_OPTIONS = Object.values(PROTOCOLS).map(({ ageGroup, label }) => ({ value: ageGroup, label }));
+
+export const RESCUER_OPTIONS = [
+  { value: 1, label: 'One rescuer' },
+  { value: 2, label: 'Two rescuers' },
+];
+
 export const INPUT_MODE_OPTIONS = [
-  { value: 'tap', label: 'Tap', icon: 'gesture-tap', description: 'Someone taps the screen for each push.' },
-  { value: 'sensor', label: 'Phone on chest', icon: 'smartphone', description: 'The phone senses each push. Never used for infants.' },
-  { value: 'metronome', label: 'Count for me', icon: 'metronome', description: 'Each beat counts as a push. Best when you are alone.' },
+  { value: INPUT_MODES.tap, label: 'Tap', icon: 'gesture-tap', description: 'Someone taps for each push. With no taps, the beat counts.' },
+  {
+    value: INPUT_MODES.sensor,
+    label: 'Phone on chest',
+    icon: 'smartphone',
+    description: 'The phone senses each push. Never used for infants.',
+  },
 ];
 
 export const VIEW_MODE_OPTIONS = [
-  { value: 'guided', label: 'Guided', icon: 'image', description: 'Pictures, spoken steps and reminders.' },
-  { value: 'pro', label: 'Pro', icon: 'activity', description: 'Metronome, counters and short prompts only.' },
+  { value: VIEW_MODES.guided, label: 'Guided view', icon: 'image', description: 'Pictures, spoken steps and coaching.' },
+  { value: VIEW_MODES.pro, label: 'Pro view', icon: 'activity', description: 'Countdown, rhythm checks and a log, with short prompts.' },
 ];
 
-export const RESCUER_OPTIONS = [
-  { value: 1, label: 'One', icon: 'user' },
-  { value: 2, label: 'Two', icon: 'users' },
+export const DRILL_OPTIONS = [
+  { value: DRILLS.free, label: 'Free practice', description: 'As in an emergency, until you end it' },
+  { value: DRILLS.twoMinutes, label: 'Two minutes', description: 'One full turn. Ends by itself' },
+  { value: DRILLS.holdPace, label: 'Hold the pace', description: 'Two minutes. The beat stops after 20 s' },
 ];

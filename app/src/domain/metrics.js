@@ -49,12 +49,6 @@ export const addEventToTotals = (totals, event) => {
 
 const calculatePercentage = (numerator, denominator) => (denominator > 0 ? Math.round((100 * numerator) / denominator) : null);
 
-/** Returns `avgRate` and `inTargetPct` over the compressions that have a rate. Both are null if there is none. */
-export const calculateRateMetrics = ({ rateSum, ratedCount, inTargetCount }) => ({
-  avgRate: ratedCount > 0 ? Math.round(rateSum / ratedCount) : null,
-  inTargetPct: calculatePercentage(inTargetCount, ratedCount),
-});
-
 /** Returns the compression fraction from the first compression to `offsetMs`, pauses included, or null with fewer than 2 compressions. */
 export const calculateHandsOnPct = (totals, offsetMs) =>
   totals.compressionCount < 2 ? null : calculatePercentage(totals.handsOnMs, offsetMs - totals.firstCompressionMs);

@@ -1,3 +1,5 @@
+import { PACES } from '../config/sessionModel';
+
 export const TARGET_RATE = { min: 100, max: 120 };
 
 /** A longer interval between two compressions is an interruption. */
@@ -22,9 +24,9 @@ export const calculateRate = (rateWindow) => {
   return spanMs > 0 ? Math.round((MS_PER_MINUTE * intervalCount) / spanMs) : null;
 };
 
-/** Returns 'slow', 'good' or 'fast', or null if `rate` is null. */
+/** Returns a value of PACES, or null if `rate` is null. */
 export const classifyRate = (rate) => {
   if (rate === null) return null;
-  if (rate < TARGET_RATE.min) return 'slow';
-  return rate > TARGET_RATE.max ? 'fast' : 'good';
+  if (rate < TARGET_RATE.min) return PACES.slow;
+  return rate > TARGET_RATE.max ? PACES.fast : PACES.good;
 };

@@ -11,6 +11,11 @@ export const formatOffset = (totalSec) => {
 /** Formats `totalSec` as mm:ss, or as h:mm:ss from one hour. */
 export const formatDuration = (totalSec) => formatOffset(totalSec).padStart(5, '0');
 
+/** Formats the integer `value` with thousands separators. */
+export const formatInteger = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const formatEstimate = (text, isEstimate) => (isEstimate ? `≈ ${text}` : text);
+
 export const pluralize = (count, noun) => (count === 1 ? noun : `${noun}s`);
 
 export const formatCount = (count, noun) => `${count} ${pluralize(count, noun)}`;

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../config/theme';
 import { MaxFontScaleContext } from './useTheme';
 
 const MIN_REGULAR_HEIGHT = 720;
@@ -10,6 +11,12 @@ export const useIsCompact = () => {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   return height - insets.top - insets.bottom < MIN_REGULAR_HEIGHT;
+};
+
+/** Returns the width between the margins of a screen. */
+export const useContentWidth = () => {
+  const { width } = useWindowDimensions();
+  return Math.min(width, SIZES.maxContentWidth) - 2 * SPACING.lg;
 };
 
 /** Returns true if the system's text size is too large for text to sit side by side. */

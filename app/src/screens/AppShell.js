@@ -2,6 +2,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import CallSheetHost from '../components/call/CallSheetHost';
 import Toast from '../components/common/Toast';
 import { useLaunch } from '../hooks/useLaunch';
 import { useServices } from '../hooks/useServices';
@@ -21,9 +22,11 @@ const AppShell = () => {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorSchemeContext value={colorScheme}>
-          <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
-            <RootNavigator />
-          </ErrorBoundary>
+          <CallSheetHost>
+            <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
+              <RootNavigator />
+            </ErrorBoundary>
+          </CallSheetHost>
           <Toast />
         </ColorSchemeContext>
       </SafeAreaProvider>

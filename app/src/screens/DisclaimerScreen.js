@@ -21,7 +21,7 @@ const DisclaimerScreen = () => {
   return (
     <ScreenFrame>
       <ScreenBody>
-        <Illustration name="posture-adult" style={isCompact && styles.compactIllustration} />
+        <Illustration name="push-adult" style={isCompact && styles.compactIllustration} />
         <Logo isSmall />
         <AppText role="heading" variant="title">
           Before you start

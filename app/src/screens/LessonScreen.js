@@ -53,7 +53,7 @@ const LessonScreen = ({ navigation, route }) => {
       </ScreenBody>
       <ScreenFooter>
         <Columns>
-          <PracticeButton variant={isLastLesson ? 'primary' : 'secondary'} />
+          <PracticeButton ageGroup={ageGroup} variant={isLastLesson ? 'primary' : 'secondary'} />
           {!isLastLesson && <Button label="Next lesson" onPress={() => navigation.setParams({ lessonIndex: lessonIndex + 1 })} />}
         </Columns>
       </ScreenFooter>

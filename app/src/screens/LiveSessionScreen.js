@@ -1,74 +1,73 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import AedGuide from '../components/aed/AedGuide';
-import PracticeCallSheet from '../components/call/PracticeCallSheet';
+import StandClearView from '../components/aed/StandClearView';
 import FontScaleLimit from '../components/common/FontScaleLimit';
+import IdleTimeout from '../components/common/IdleTimeout';
 import ScreenFrame from '../components/common/ScreenFrame';
-import TouchGuard from '../components/common/TouchGuard';
-import ActionButtons from '../components/live/ActionButtons';
-import CompressionPad from '../components/live/CompressionPad';
+import CirculationView from '../components/live/CirculationView';
 import EndSheet from '../components/live/EndSheet';
-import GuidedPanel from '../components/live/GuidedPanel';
-import InputModePicker from '../components/live/InputModePicker';
-import LiveHeader from '../components/live/LiveHeader';
-import LiveToolbar from '../components/live/LiveToolbar';
-import ProPanel from '../components/live/ProPanel';
-import RatioSheet from '../components/live/RatioSheet';
-import SessionCounters from '../components/live/SessionCounters';
-import { CONTENT_COLUMN, SPACING } from '../config/theme';
-import { getAedStep } from '../domain/session/aedGuide';
-import { shouldDiscardSession } from '../domain/session/lifecycle';
+import GuidedView from '../components/live/GuidedView';
+import OptionsSheet from '../components/live/OptionsSheet';
+import { SHEET_NAMES } from '../components/live/sheetNames';
+import LogSheet from '../components/log/LogSheet';
+import ProView from '../components/pro/ProView';
+import RhythmCheckView from '../components/pro/RhythmCheckView';
+import { PHASES } from '../config/sessionModel';
+import { isInAnalysis } from '../domain/session/aedGuide';
+import { PROMPT_IDS } from '../domain/session/prompts';
+import { isGuidedView } from '../domain/session/protocol';
 import { useBackButton } from '../hooks/useBackButton';
 import { useKeepAwake } from '../hooks/useKeepAwake';
-import { useSessionValue } from '../hooks/useSessionValue';
+import { useIsPromptActive, useSessionValue } from '../hooks/useSessionValue';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { liveActions } from '../store/live/liveSlice';
-import { discardLiveSession } from '../store/live/liveThunks';
 
 // The screen never scrolls, so its text can grow only this much.
 const MAX_FONT_SCALE = 1.1;
-const SHEETS = { ratio: RatioSheet, practiceCall: PracticeCallSheet, end: EndSheet };
+
+// A sheet that a stray touch opened must not hide the guidance from someone with no free hand.
+const SHEET_TIMEOUT_MS = 20000;
+
+const SHEETS = { [SHEET_NAMES.end]: EndSheet, [SHEET_NAMES.log]: LogSheet, [SHEET_NAMES.options]: OptionsSheet };
+
+const getPhaseView = (session) => {
+  if (session.phase === PHASES.circulation) return { PhaseView: CirculationView, backgroundColor: 'background' };
+  if (isInAnalysis(session)) return { PhaseView: isGuidedView(session) ? StandClearView : RhythmCheckView, backgroundColor: 'aed' };
+  return { PhaseView: isGuidedView(session) ? GuidedView : ProView, backgroundColor: 'background' };
+};
 
 const LiveSessionScreen = () => {
   const dispatch = useDispatch();
   const [sheetName, setSheetName] = useState(null);
-  const aedStep = useSessionValue(getAedStep);
-  const isProView = useSessionValue((session) => session.viewMode === 'pro');
-  const isDiscardable = useSessionValue(shouldDiscardSession);
+  const { PhaseView, backgroundColor } = useSessionValue(getPhaseView);
+  const isAlarmOn = useIsPromptActive(PROMPT_IDS.handsOffAlarm);
+  const isAedGuideOpen = useSessionValue((session) => isGuidedView(session) && session.aedGuide !== null);
 
-  const requestEnd = () => (isDiscardable ? dispatch(discardLiveSession()) : setSheetName('end'));
+  const closeSheet = () => setSheetName(null);
+  const openSheet = (name) => {
+    dispatch(liveActions.registerTouch());
+    setSheetName(name);
+  };
 
   useKeepAwake();
-  useBackButton(() => (aedStep ? dispatch(liveActions.closeAedGuide()) : requestEnd()));
+  useBackButton(() => (isAedGuideOpen ? dispatch(liveActions.closeAedGuide()) : openSheet(SHEET_NAMES.end)));
 
   const OpenSheet = SHEETS[sheetName];
-  const overlay = aedStep ? <AedGuide step={aedStep} /> : OpenSheet && <OpenSheet onClose={() => setSheetName(null)} />;
+  const overlay = OpenSheet && (
+    <IdleTimeout timeoutMs={SHEET_TIMEOUT_MS} onTimeout={closeSheet}>
+      <OpenSheet onClose={closeSheet} />
+    </IdleTimeout>
+  );
 
   return (
     <ColorSchemeContext value="dark">
       <FontScaleLimit maxScale={MAX_FONT_SCALE}>
-        <ScreenFrame overlay={overlay}>
-          <View style={styles.content}>
-            <LiveHeader onOpenRatio={() => setSheetName('ratio')} onPracticeCall={() => setSheetName('practiceCall')} />
-            <SessionCounters />
-            {isProView ? <ProPanel /> : <GuidedPanel />}
-            <CompressionPad />
-            <TouchGuard style={styles.controls}>
-              <InputModePicker />
-              <ActionButtons />
-              <LiveToolbar onEnd={requestEnd} />
-            </TouchGuard>
-          </View>
+        <ScreenFrame backgroundColor={isAlarmOn ? 'danger' : backgroundColor} overlay={overlay}>
+          <PhaseView onOpenSheet={openSheet} />
         </ScreenFrame>
       </FontScaleLimit>
     </ColorSchemeContext>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { ...CONTENT_COLUMN, flex: 1, gap: SPACING.sm },
-  controls: { gap: SPACING.sm },
-});
 
 export default LiveSessionScreen;

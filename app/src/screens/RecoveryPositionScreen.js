@@ -12,7 +12,7 @@ import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
 import { RECOVERY_CARDS } from '../config/recovery';
 import { useSessionValue } from '../hooks/useSessionValue';
-import { restartSession } from '../store/live/liveThunks';
+import { reopenLiveSession } from '../store/live/liveThunks';
 
 const RecoveryPositionScreen = () => {
   const dispatch = useDispatch();
@@ -32,7 +32,7 @@ const RecoveryPositionScreen = () => {
       <ScreenFooter>
         <Columns>
           <CallButton variant="dangerSecondary" />
-          <Button label="Restart CPR" variant="danger" onPress={() => dispatch(restartSession())} />
+          <Button label="Restart CPR" variant="danger" onPress={() => dispatch(reopenLiveSession())} />
         </Columns>
       </ScreenFooter>
     </ScreenFrame>

@@ -1,8 +1,9 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useColors } from '../hooks/useTheme';
-import { liveActions, selectIsSessionRunning, selectLiveSession, selectShouldOpenHistory } from '../store/live/liveSlice';
+import { liveActions, selectIsSessionInProgress, selectLiveSession, selectReturnRouteName } from '../store/live/liveSlice';
 import { selectSettings } from '../store/settingsSlice';
 import AccountScreen from './AccountScreen';
 import CountryScreen from './CountryScreen';
@@ -22,8 +23,8 @@ import TrainingScreen from './TrainingScreen';
 const Stack = createNativeStackNavigator();
 
 /**
- * The state of the store selects one flow, and each flow is a stack of its own that opens on its first screen.
- * Live Session is alone in its stack, so no gesture or navigation action can leave it.
+ * The state of the store selects one flow, whose screens are the only ones in the stack. A flow opens on its first screen.
+ * Live Session is alone in its flow, so no gesture or navigation action can leave it.
  */
 const FLOWS = {
   disclaimer: { Disclaimer: DisclaimerScreen },
@@ -43,29 +44,29 @@ const FLOWS = {
   },
 };
 
-const HISTORY_STATE = { routes: [{ name: 'Home' }, { name: 'History' }] };
-
 const selectFlowName = (state) => {
   if (!selectSettings(state).isDisclaimerAcknowledged) return 'disclaimer';
   if (selectLiveSession(state) === null) return 'main';
-  return selectIsSessionRunning(state) ? 'live' : 'summary';
+  return selectIsSessionInProgress(state) ? 'live' : 'summary';
 };
 
 const RootNavigator = () => {
   const dispatch = useDispatch();
   const { background } = useColors();
   const flowName = useSelector(selectFlowName);
-  const shouldOpenHistory = useSelector(selectShouldOpenHistory);
+  const returnRouteName = useSelector(selectReturnRouteName);
+  const navigationRef = useNavigationContainerRef();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
 
+  useEffect(() => {
+    if (returnRouteName === null) return;
+    if (flowName === 'main') navigationRef.reset({ routes: [{ name: 'Home' }, { name: returnRouteName }] });
+    dispatch(liveActions.clearReturnRoute());
+  }, [dispatch, flowName, navigationRef, returnRouteName]);
+
   return (
-    <NavigationContainer
-      key={flowName}
-      theme={theme}
-      initialState={shouldOpenHistory ? HISTORY_STATE : undefined}
-      onReady={() => dispatch(liveActions.resetShouldOpenHistory())}
-    >
-      <Stack.Navigator screenOptions={{ title: 'Steady CPR', headerShown: false, gestureEnabled: flowName !== 'live' }}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, gestureEnabled: flowName !== 'live' }}>
         {Object.entries(FLOWS[flowName]).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -17,9 +17,9 @@ import { PROTOCOLS } from '../config/protocols';
 import { isNoteTooLong } from '../domain/note';
 import { useServices } from '../hooks/useServices';
 import { useSessionEvents } from '../hooks/useSessionEvents';
+import { shareHandoverSummary } from '../store/handoverThunks';
 import { selectRecord } from '../store/historySlice';
 import { saveNote } from '../store/historyThunks';
-import { shareHandoverSummary } from '../store/systemThunks';
 import { showToast } from '../store/toastSlice';
 
 const SessionDetailScreen = ({ navigation, route }) => {

@@ -11,41 +11,43 @@ import CountrySettings from '../components/settings/CountrySettings';
 import OptionSheet from '../components/settings/OptionSheet';
 import VersionLabel from '../components/settings/VersionLabel';
 import VoiceSpeedRow from '../components/settings/VoiceSpeedRow';
+import { GUIDELINE_OPTIONS } from '../config/guidelines';
 import { INPUT_MODE_OPTIONS, VIEW_MODE_OPTIONS } from '../config/sessionOptions';
 import { selectSettings, updateSettings } from '../store/settingsSlice';
 
-const CHOICE_SETTINGS = [
+const OPTION_SETTINGS = [
   { name: 'defaultInput', icon: 'gesture-tap', title: 'Default input', options: INPUT_MODE_OPTIONS },
   { name: 'defaultView', icon: 'activity', title: 'Default view', options: VIEW_MODE_OPTIONS },
+  { name: 'guideline', icon: 'book-open', title: 'Guidelines', options: GUIDELINE_OPTIONS },
 ];
 
 const SettingsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
-  const [openChoice, setOpenChoice] = useState(null);
+  const [editedSetting, setEditedSetting] = useState(null);
 
   const createSetter = (name) => (value) => dispatch(updateSettings({ [name]: value }));
 
-  const renderChoiceRow = (choice) => {
-    const selectedOption = choice.options.find((option) => option.value === settings[choice.name]);
+  const renderOptionRow = (setting) => {
+    const selectedOption = setting.options.find((option) => option.value === settings[setting.name]);
     return (
       <ListRow
-        key={choice.name}
-        icon={choice.icon}
-        title={choice.title}
+        key={setting.name}
+        icon={setting.icon}
+        title={setting.title}
         value={selectedOption.label}
-        onPress={() => setOpenChoice(choice)}
+        onPress={() => setEditedSetting(setting)}
       />
     );
   };
 
-  const optionSheet = openChoice && (
+  const optionSheet = editedSetting && (
     <OptionSheet
-      title={openChoice.title}
-      options={openChoice.options}
-      value={settings[openChoice.name]}
-      onChange={createSetter(openChoice.name)}
-      onClose={() => setOpenChoice(null)}
+      title={editedSetting.title}
+      options={editedSetting.options}
+      value={settings[editedSetting.name]}
+      onChange={createSetter(editedSetting.name)}
+      onClose={() => setEditedSetting(null)}
     />
   );
 
@@ -61,7 +63,7 @@ const SettingsScreen = ({ navigation }) => {
           <SwitchRow icon="volume-2" title="Voice" isOn={settings.voiceOn} onChange={createSetter('voiceOn')} />
           <VoiceSpeedRow voiceRate={settings.voiceRate} onChange={createSetter('voiceRate')} />
           <SwitchRow icon="metronome" title="Metronome sound" isOn={settings.metronomeOn} onChange={createSetter('metronomeOn')} />
-          {CHOICE_SETTINGS.map(renderChoiceRow)}
+          {OPTION_SETTINGS.map(renderOptionRow)}
         </RowGroup>
         <RowGroup title="Privacy">
           <SwitchRow

@@ -2,73 +2,73 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import CallBanner from '../components/call/CallBanner';
-import PracticeCallSheet from '../components/call/PracticeCallSheet';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
-import Notice from '../components/common/Notice';
+import Icon from '../components/common/Icon';
 import RowGroup from '../components/common/RowGroup';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
-import SegmentedControl from '../components/common/SegmentedControl';
 import SwitchRow from '../components/common/SwitchRow';
-import AgeGroupPicker from '../components/setup/AgeGroupPicker';
-import { RESCUER_OPTIONS } from '../config/sessionOptions';
+import EmergencySetup from '../components/setup/EmergencySetup';
+import PracticeSetup from '../components/setup/PracticeSetup';
+import { DRILLS, INPUT_MODES } from '../config/sessionModel';
 import { SPACING } from '../config/theme';
-import { describeRatio } from '../domain/session/cycles';
 import { startSession } from '../store/live/liveThunks';
 
+const INITIAL_EMERGENCY_SETUP = { ageGroup: null, rescuers: 1 };
+const INITIAL_PRACTICE_SETUP = { rescuers: 1, inputMode: INPUT_MODES.tap, drill: DRILLS.free };
+
+/** Training passes the parameter `practiceAgeGroup`. The two setups are kept apart, because an emergency has no default age group. */
 const SetupScreen = ({ route }) => {
   const dispatch = useDispatch();
-  const isFromTraining = route.params?.isFromTraining ?? false;
-  const [ageGroup, setAgeGroup] = useState(null);
-  const [rescuers, setRescuers] = useState(1);
+  const practiceAgeGroup = route.params?.practiceAgeGroup;
+  const isFromTraining = practiceAgeGroup !== undefined;
   const [isPractice, setIsPractice] = useState(isFromTraining);
-  const [isConfirmingCall, setIsConfirmingCall] = useState(false);
+  const [emergencySetup, setEmergencySetup] = useState(INITIAL_EMERGENCY_SETUP);
+  const [practiceSetup, setPracticeSetup] = useState({ ...INITIAL_PRACTICE_SETUP, ageGroup: practiceAgeGroup });
+  const setup = isPractice ? practiceSetup : emergencySetup;
 
   return (
-    <ScreenFrame overlay={isConfirmingCall && <PracticeCallSheet onClose={() => setIsConfirmingCall(false)} />}>
+    <ScreenFrame>
       <ScreenHeader title={isPractice ? 'Practice setup' : 'Emergency'} />
       <ScreenBody>
-        <CallBanner onRequestConfirmation={isPractice ? () => setIsConfirmingCall(true) : undefined} />
-        <AppText role="heading" variant="heading" style={styles.heading}>
-          Who needs help?
-        </AppText>
-        <AgeGroupPicker value={ageGroup} isDense={isFromTraining} onChange={setAgeGroup} />
-        <View style={[styles.heading, styles.headingRow]}>
-          <AppText role="heading" variant="heading">
-            Rescuers
-          </AppText>
-          {ageGroup && (
-            <AppText variant="caption" color="textMuted">
-              {describeRatio({ ageGroup, rescuers })}
-            </AppText>
-          )}
-        </View>
-        <SegmentedControl label="Rescuers" options={RESCUER_OPTIONS} value={rescuers} onChange={setRescuers} />
+        <CallBanner isPractice={isPractice} />
         {isFromTraining && (
           <RowGroup>
-            <SwitchRow icon="target" title="Practice" subtitle="Marked as practice in History" isOn={isPractice} onChange={setIsPractice} />
+            <SwitchRow
+              icon="target"
+              title="Practice"
+              subtitle="On a manikin or cushion, never a person"
+              isOn={isPractice}
+              onChange={setIsPractice}
+            />
           </RowGroup>
+        )}
+        {isPractice ? (
+          <PracticeSetup setup={practiceSetup} onChange={setPracticeSetup} />
+        ) : (
+          <EmergencySetup setup={emergencySetup} isDense={isFromTraining} onChange={setEmergencySetup} />
         )}
       </ScreenBody>
       <ScreenFooter>
-        {isPractice && <Notice tone="warning" message="Manikin or cushion only, never a person." />}
-        <Button
-          label="Continue"
-          trailingIcon="arrow-right"
-          isDisabled={ageGroup === null}
-          onPress={() => dispatch(startSession({ ageGroup, rescuers, isPractice }))}
-        />
+        {!isPractice && (
+          <View style={styles.volumeHint}>
+            <Icon name="volume-2" size={18} color="textMuted" />
+            <AppText variant="secondary" weight="semiBold" color="textMuted">
+              Turn your volume up
+            </AppText>
+          </View>
+        )}
+        <Button label="Continue" isDisabled={setup.ageGroup === null} onPress={() => dispatch(startSession({ ...setup, isPractice }))} />
       </ScreenFooter>
     </ScreenFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
-  headingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  volumeHint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
 });
 
 export default SetupScreen;

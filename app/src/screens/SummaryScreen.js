@@ -14,11 +14,11 @@ import MetricsCard from '../components/session/MetricsCard';
 import NoteField from '../components/session/NoteField';
 import SummaryHero from '../components/session/SummaryHero';
 import { isNoteTooLong } from '../domain/note';
-import { listEvents } from '../domain/session/eventLog';
-import { summarizeSession } from '../domain/sessionRecord';
+import { createSessionReport } from '../domain/session/report';
+import { shareHandoverSummary } from '../store/handoverThunks';
 import { liveActions, selectLiveSession } from '../store/live/liveSlice';
-import { discardLiveSession, restartSession, saveSession } from '../store/live/liveThunks';
-import { shareHandoverSummary } from '../store/systemThunks';
+import { reopenLiveSession } from '../store/live/liveThunks';
+import { discardSession, saveSession } from '../store/live/saveThunks';
 
 const METRIC_KEYS = ['duration', 'compressions', 'cycles', 'averageRate', 'handsOn', 'shocks'];
 
@@ -27,9 +27,7 @@ const SummaryScreen = ({ navigation }) => {
   const session = useSelector(selectLiveSession);
   const [saveStatus, setSaveStatus] = useState('idle');
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const record = summarizeSession(session);
-  const { eventLog } = session;
-  const events = useMemo(() => listEvents({ eventLog }), [eventLog]);
+  const { record, events } = useMemo(() => createSessionReport(session), [session]);
 
   const handleSave = async () => {
     setSaveStatus('saving');
@@ -42,7 +40,7 @@ const SummaryScreen = ({ navigation }) => {
       title="Delete this session?"
       message="It will not be saved to History. This cannot be undone."
       confirmLabel="Delete session"
-      onConfirm={() => dispatch(discardLiveSession())}
+      onConfirm={() => dispatch(discardSession(session))}
       onCancel={() => setIsConfirmingDelete(false)}
     />
   );
@@ -54,12 +52,7 @@ const SummaryScreen = ({ navigation }) => {
         <SummaryHero record={record} />
         <MetricsCard record={record} events={events} metricKeys={METRIC_KEYS} />
         <RowGroup>
-          <ListRow
-            icon="rotate-ccw"
-            title={session.isPractice ? 'Practise again' : 'Restart CPR'}
-            subtitle="This session is saved first"
-            onPress={() => dispatch(restartSession())}
-          />
+          <ListRow icon="rotate-ccw" title="Restart CPR" subtitle="Continues this session" onPress={() => dispatch(reopenLiveSession())} />
           {!session.isPractice && (
             <ListRow
               icon="heart"

@@ -1,6 +1,6 @@
 import { sanitizeNote } from '../domain/note';
-import { listEvents } from '../domain/session/eventLog';
-import { createSessionRecord, editSessionRecord } from '../domain/sessionRecord';
+import { createSessionReport } from '../domain/session/report';
+import { createSavedRecord, editSessionRecord } from '../domain/sessionRecord';
 import { getDeletionChange } from '../domain/sync';
 import { selectOwner } from './backup/accountSlice';
 import { requestBackup } from './backup/backupSlice';
@@ -53,8 +53,9 @@ const commitUserChange =
 
 /** Saves the ended live `session`. It is idempotent, because a kill after the save leaves the checkpoint to be saved again. */
 export const addToHistory = (session) => (dispatch, getState) => {
-  const record = createSessionRecord(session, { owner: selectOwner(getState()), nowMs: Date.now() });
-  const getChange = (storedRecord) => (storedRecord ? null : { record, events: listEvents(session) });
+  const report = createSessionReport(session);
+  const record = createSavedRecord(report.record, { owner: selectOwner(getState()), nowMs: Date.now() });
+  const getChange = (storedRecord) => (storedRecord ? null : { record, events: report.events });
   return dispatch(commitUserChange(changeSession(session.id, getChange)));
 };
 

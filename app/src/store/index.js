@@ -2,18 +2,29 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { accountReducer } from './backup/accountSlice';
 import { addBackupListeners } from './backup/backupListeners';
 import { backupReducer } from './backup/backupSlice';
+import { callReducer } from './callSlice';
 import { countryReducer } from './countrySlice';
 import { historyReducer } from './historySlice';
 import { lifecycleReducer } from './lifecycleSlice';
-import { addAudioListeners } from './live/audioListeners';
 import { addCheckpointListener } from './live/checkpointListener';
 import { addInputListeners } from './live/inputListeners';
 import { liveReducer } from './live/liveSlice';
+import { addMetronomeListeners } from './live/metronomeListeners';
+import { addUnattendedSessionListener } from './live/unattendedSessionListener';
+import { addVoiceListeners } from './live/voiceListeners';
 import { addSettingsListeners } from './settingsListeners';
 import { settingsReducer } from './settingsSlice';
 import { toastReducer } from './toastSlice';
 
-const LISTENER_GROUPS = [addAudioListeners, addInputListeners, addCheckpointListener, addSettingsListeners, addBackupListeners];
+const LISTENER_GROUPS = [
+  addVoiceListeners,
+  addMetronomeListeners,
+  addInputListeners,
+  addCheckpointListener,
+  addUnattendedSessionListener,
+  addSettingsListeners,
+  addBackupListeners,
+];
 
 /** Adds `meta.monotonicMs` to every action, so that reducers have the time and stay pure. */
 const createTimestampMiddleware = (clock) => () => (next) => (action) =>
@@ -27,6 +38,7 @@ export const createAppStore = (services) => {
     reducer: {
       account: accountReducer,
       backup: backupReducer,
+      call: callReducer,
       country: countryReducer,
       history: historyReducer,
       lifecycle: lifecycleReducer,

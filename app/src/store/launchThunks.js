@@ -30,9 +30,9 @@ export const loadStoredState =
   () =>
   async (dispatch, getState, { diagnostics, locale, storage }) => {
     if (selectIsHydrated(getState())) return;
-    const storedValues = await diagnostics.captureErrors('settings_read_failed', () => storage.readValues(['settings', 'account']));
-    const [settings, account] = storedValues ?? [];
-    const hasReadFailed = storedValues === null;
+    const entries = await diagnostics.captureErrors('settings_read_failed', () => storage.readEntries(['settings', 'account']));
+    const [settings, account] = entries?.map((entry) => entry.data) ?? [];
+    const hasReadFailed = entries === null;
     dispatch(hydrateStore({ settings, account, hasReadFailed, regionCode: locale.getRegionCode() }));
   };
 

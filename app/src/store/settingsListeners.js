@@ -1,17 +1,13 @@
-import { PROMPTS } from '../config/prompts';
-import { createCue, CUE_PRIORITIES } from '../domain/session/cues';
 import { hydrateStore, selectHasReadFailed } from './lifecycleSlice';
 import { createChangeListener } from './listenerOptions';
-import { updateSettings } from './settingsSlice';
 import { showToast } from './toastSlice';
 
 const PERSISTED_SLICES = ['settings', 'account'];
-const VOICE_SAMPLE_CUE = createCue({ line: PROMPTS.voiceSample, source: 'speech', priority: CUE_PRIORITIES.steps });
 
 const selectCanSendDiagnostics = (state) =>
   state.settings.isDisclaimerAcknowledged && state.settings.diagnosticsOn && !selectHasReadFailed(state);
 
-export const addSettingsListeners = (startListening, { diagnostics, storage, voice }) => {
+export const addSettingsListeners = (startListening, { diagnostics, storage }) => {
   PERSISTED_SLICES.forEach((sliceName) =>
     startListening({
       predicate: (action, state, previousState) => state[sliceName] !== previousState[sliceName] && !hydrateStore.match(action),
@@ -29,12 +25,4 @@ export const addSettingsListeners = (startListening, { diagnostics, storage, voi
   );
 
   startListening(createChangeListener(selectCanSendDiagnostics, diagnostics.setEnabled));
-
-  startListening({
-    predicate: (action) => updateSettings.match(action) && 'voiceRate' in action.payload,
-    effect: ({ payload }) => {
-      voice.cancelCues([VOICE_SAMPLE_CUE]);
-      voice.enqueueCue(VOICE_SAMPLE_CUE, payload.voiceRate);
-    },
-  });
 };

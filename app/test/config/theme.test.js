@@ -5,7 +5,9 @@ const TEXT_PAIRS = [
     ['background', 'surface', 'surfaceMuted'].map((background) => [text, background])
   ),
   ...['success', 'warning'].flatMap((text) => ['background', 'surface'].map((background) => [text, background])),
-  ['text', 'surfaceSelected'],
+  ['onSelected', 'surfaceSelected'],
+  ['onAed', 'aedSoft'],
+  ['onAed', 'breathCard'],
   ['text', 'warningSoft'],
   ['info', 'infoSoft'],
   ['dangerText', 'dangerSoft'],

@@ -1,6 +1,7 @@
 import { formatHandoverSummary } from '../../src/domain/handoverSummary';
-import { openAedGuide, recordShockDecision, showAedStep } from '../../src/domain/session/aedGuide';
-import { pauseSession } from '../../src/domain/session/lifecycle';
+import { openAedGuide, moveAedStep, startAnalysis } from '../../src/domain/session/aedGuide';
+import { recordShock } from '../../src/domain/session/decisions';
+import { pauseSession } from '../../src/domain/session/pause';
 import { createDateFormatter } from '../../src/helpers/dateFormatter';
 import { DAY_MS } from '../support/clock';
 import { addCompressions, applyRule, elapseTime, skipTime } from '../support/liveSession';
@@ -16,9 +17,10 @@ it('lists clock times, metrics and the note as plain text', () => {
     addCompressions(30, 500),
     openAedGuide,
     elapseTime(5000),
-    applyRule(showAedStep, 5),
+    startAnalysis,
+    applyRule(moveAedStep, 1),
     elapseTime(10000),
-    applyRule(recordShockDecision, { isShockDelivered: true }),
+    recordShock,
     addCompressions(10, 500),
   ];
 

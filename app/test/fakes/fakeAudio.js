@@ -1,5 +1,5 @@
 import CLIP_MANIFEST from '../../assets/audio/voice/manifest.json';
-import { VOICE_LINES } from '../support/voiceLines';
+import { VOICE_LINES } from '../../src/config/voiceLines';
 
 const SPEECH_START_DELAY_MS = 50;
 const SPEECH_MS_PER_CHARACTER = 60;

@@ -6,7 +6,7 @@ import { launchSession, tapPad } from '../support/liveScreen';
 it('hides the screen behind a sheet from the screen reader', async () => {
   await launchSession();
 
-  await pressButton('Adult · 30:2');
+  await pressButton('Options');
 
   expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual(['Done']);
 });
@@ -14,9 +14,9 @@ it('hides the screen behind a sheet from the screen reader', async () => {
 it('announces a sheet', async () => {
   await launchSession();
 
-  await pressButton('Adult · 30:2');
+  await pressButton('Options');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Rescuers and breaths');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Options');
 });
 
 it('announces nothing for compressions', async () => {

@@ -15,16 +15,24 @@ describe('in a session', () => {
   it('asks before ending', async () => {
     await pressHardwareBack();
 
-    expect(screen.getByText('End CPR?')).toBeOnTheScreen();
+    expect(screen.getByText('Stop CPR?')).toBeOnTheScreen();
   });
 
-  it.each(['End', 'Adult · 30:2', 'AED arrived'])('closes what "%s" opened', async (buttonName) => {
+  it.each(['End', 'Options', 'AED arrived'])('closes what "%s" opened', async (buttonName) => {
     await pressButton(buttonName);
 
     await pressHardwareBack();
 
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
+});
+
+it('asks before ending a session that would be discarded', async () => {
+  await launchSession();
+
+  await pressHardwareBack();
+
+  expect(screen.getByText('Stop CPR?')).toBeOnTheScreen();
 });
 
 it('closes a sheet and stays on its screen', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import * as StepCardModule from '../../src/components/live/StepCard';
+import * as PromptCardModule from '../../src/components/live/PromptCard';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
-import { advanceTime, launchApp, pressButton, renderApp } from '../support/app';
+import { advanceTime, launchApp, pressButton, renderApp, selectOption } from '../support/app';
 import { launchSession, startSession, tapPad } from '../support/liveScreen';
-import { createPhone, throwSimulatedError, waitForever } from '../support/phone';
+import { createPhone, throwSimulatedError, waitForever, isBeatAudible } from '../support/phone';
 
 it.each([
   ['audioSession', 'configure'],
@@ -46,11 +46,11 @@ it.each([
 
   await startSession();
 
-  expect(phone.device.beatPlayer.isPlaying).toBe(true);
+  expect(isBeatAudible(phone.device)).toBe(true);
 });
 
 it('launches although storage cannot be read', async () => {
-  allowLoggedErrors('settings_read_failed');
+  allowLoggedErrors('settings_read_failed', 'checkpoint_read_failed', 'history_read_failed');
   const phone = createPhone();
   phone.device.keyValueStorage.isReadFailing = true;
 
@@ -89,16 +89,17 @@ describe('after a render error in a session', () => {
 
     const spies = [
       jest.spyOn(console, 'error').mockImplementation(() => {}),
-      jest.spyOn(StepCardModule, 'default').mockImplementation(throwSimulatedError),
+      jest.spyOn(PromptCardModule, 'default').mockImplementation(throwSimulatedError),
     ];
-    await pressButton('Guided view');
+    await pressButton('Options');
+    await selectOption('Guided view');
     spies.forEach((spy) => spy.mockRestore());
   });
 
   it('keeps the beat', () => {
     allowLoggedErrors('render_failed');
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-    expect(phone.device.beatPlayer.isPlaying).toBe(true);
+    expect(isBeatAudible(phone.device)).toBe(true);
   });
 
   it('can call the emergency number', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pauseSession, resumeSession } from '../../src/domain/session/lifecycle';
+import { pauseSession, resumeSession } from '../../src/domain/session/pause';
 import { editSessionRecord } from '../../src/domain/sessionRecord';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchSignedIn } from '../support/accountScreen';

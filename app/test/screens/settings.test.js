@@ -28,15 +28,15 @@ it('silences only the metronome with Metronome sound off', async () => {
 });
 
 it('starts in the default input', async () => {
-  await startSessionAfter(() => pressButton('Default input').then(() => selectOption('Count for me')));
+  await startSessionAfter(() => pressButton('Default input').then(() => selectOption('Phone on chest')));
 
-  expect(screen.getByRole('radio', { name: 'Count for me' })).toBeChecked();
+  expect(screen.getByText('Lay the phone flat, beside your hands.')).toBeOnTheScreen();
 });
 
 it('starts in the default view', async () => {
-  await startSessionAfter(() => pressButton('Default view').then(() => selectOption('Pro')));
+  await startSessionAfter(() => pressButton('Default view').then(() => selectOption('Pro view')));
 
-  expect(screen.getByText('Hands-on time')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Shocks: 0')).toBeOnTheScreen();
 });
 
 describe('Voice speed', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { enterText, pressButton, pressButtons, relaunchApp } from '../support/app';
-import { endSession, launchSession, tapPad, waitForControls } from '../support/liveScreen';
+import { endSession, launchSession, tapPad } from '../support/liveScreen';
 
 let phone;
 
@@ -94,18 +94,15 @@ describe('the recovery position card', () => {
     expect(screen.getByText('Roll them onto their side')).toBeOnTheScreen();
   });
 
-  it('restarts CPR at the push step', async () => {
+  it('restarts CPR without the opening', async () => {
     await pressButton('Restart CPR');
 
-    expect(screen.getByText('Push hard and fast')).toBeOnTheScreen();
+    expect(screen.getByText('Push again')).toBeOnTheScreen();
   });
 
-  it('saves the ended session when CPR restarts', async () => {
+  it('continues the same session', async () => {
     await pressButton('Restart CPR');
-    await waitForControls();
 
-    await pressButtons('End', 'History');
-
-    expect(screen.getByText('11 compressions · 0 cycles')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total: 11')).toBeOnTheScreen();
   });
 });

@@ -1,18 +1,18 @@
-import { PROMPTS, REMINDERS } from '../../src/config/prompts';
-import { createCue, CUE_PRIORITIES } from '../../src/domain/session/cues';
+import { PROMPTS } from '../../src/config/prompts';
+import { createCue } from '../../src/domain/session/cues';
 import { createServices } from '../../src/services';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
 import { createPhone, listSpokenLines } from '../support/phone';
 
-const STEP = createCue({ line: REMINDERS[0], source: 'clip', priority: CUE_PRIORITIES.steps });
-const PACE = createCue({ line: PROMPTS.faster, source: 'speech', priority: CUE_PRIORITIES.pace });
-const BREATHS = createCue({ line: PROMPTS.giveBreaths, source: 'speech', priority: CUE_PRIORITIES.breaths });
+const STEP = createCue({ line: PROMPTS.placePhone, prefersClip: true, priority: 1 });
+const PACE = createCue({ line: PROMPTS.faster, priority: 2 });
+const BREATHS = createCue({ line: PROMPTS.giveBreaths, priority: 3 });
 
 let device;
 let voice;
 
-const enqueueCues = (...cues) => cues.forEach((cue) => voice.enqueueCue(cue, 1));
+const enqueueCues = (...cues) => cues.forEach((cue) => voice.updateCues({ startedCues: [cue], staleCues: [], rate: 1 }));
 
 installFakeClock();
 
@@ -40,10 +40,21 @@ describe('the queue', () => {
     expect(listSpokenLines(device)).toEqual(expectedLines);
   });
 
+  it.each([
+    [true, ['Faster', 'Give two breaths', 'Faster']],
+    [false, ['Faster', 'Give two breaths']],
+  ])('repeats an interrupted cue only if it is essential (%s)', (isEssential, expectedLines) => {
+    enqueueCues({ ...PACE, isEssential }, BREATHS);
+
+    jest.advanceTimersByTime(5000);
+
+    expect(listSpokenLines(device)).toEqual(expectedLines);
+  });
+
   it('never plays a cancelled cue', () => {
     enqueueCues(BREATHS, PACE);
 
-    voice.cancelCues([BREATHS, PACE]);
+    voice.updateCues({ startedCues: [], staleCues: [BREATHS, PACE] });
     jest.advanceTimersByTime(10000);
 
     expect(listSpokenLines(device)).toEqual(['Give two breaths']);
@@ -66,7 +77,7 @@ describe('the fallback clip', () => {
   ])('plays at the same rate if the engine %s', (_description, speak, elapsedMs) => {
     allowLoggedErrors('speech_failed');
     device.speech.speak = speak;
-    voice.enqueueCue(PACE, 1.2);
+    voice.updateCues({ startedCues: [PACE], staleCues: [], rate: 1.2 });
 
     jest.advanceTimersByTime(elapsedMs);
 

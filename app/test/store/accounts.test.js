@@ -112,7 +112,7 @@ it('stays signed in if the token cannot be read', async () => {
 });
 
 it('keeps the stored settings and the token after a failed read at launch', async () => {
-  allowLoggedErrors('settings_read_failed');
+  allowLoggedErrors('settings_read_failed', 'checkpoint_read_failed', 'history_read_failed');
   const { device } = await launchWithBackup();
   const restartedPhone = restartPhone({ device });
   restartedPhone.device.keyValueStorage.isReadFailing = true;

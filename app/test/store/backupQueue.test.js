@@ -102,6 +102,7 @@ describe('after a validation error', () => {
     ['another edit', () => editNote('Edited again')],
     ['"Back up now"', () => phone.dispatch(requestManualBackup())],
   ])('retries after %s', async (_trigger, runTrigger) => {
+    allowLoggedErrors('backup_rejected');
     await runTrigger();
 
     expect(phone.listRecords()).toMatchObject([{ syncState: 'synced' }]);
@@ -177,7 +178,7 @@ it('does not overwrite the backup with a session whose events are unreadable', a
 });
 
 it('keeps an edit made with the clock behind when a rejected upload is retried', async () => {
-  allowLoggedErrors('backup_rejected');
+  allowLoggedErrors('backup_failed', 'backup_rejected');
   jest.setSystemTime(Date.parse('2020-01-01T00:00:00Z'));
   backupApi.failure = { status: 413 };
   await editNote('Edited');

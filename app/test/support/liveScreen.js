@@ -1,16 +1,12 @@
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { advanceTime, launchApp, pressButton, pressButtons, runAndSettle, selectOption } from './app';
 
-const TOUCH_GUARD_MS = 400;
+const DECISION_DELAY_MS = 1500;
 
-export const waitForControls = () => advanceTime(TOUCH_GUARD_MS);
-
-/** Returns 400 ms into the session, when its controls accept touches. */
 export const completeSetup = async ({ ageGroup = 'Adult', rescuers = 'One' } = {}) => {
   await selectOption(ageGroup);
-  await selectOption(rescuers);
+  await selectOption(new RegExp(`^${rescuers}( rescuers?)?$`));
   await pressButton('Continue');
-  await waitForControls();
 };
 
 export const startSession = async (setup) => {
@@ -24,16 +20,33 @@ export const launchSession = async ({ ageGroup, rescuers, ...phoneOptions } = {}
   return phone;
 };
 
+export const launchProSession = (options) => launchSession({ settings: { defaultView: 'pro' }, ...options });
+
 export const endSession = () => pressButtons('End', 'End session');
 
-/** Reports one new contact. `numberOfTouches` includes the contacts that are still down. */
-export const touchPad = ({ gestureId = 'compression-pad', numberOfTouches = 1 } = {}) =>
-  runAndSettle(() => getByGestureTestId(gestureId).handlers.onTouchesDown({ numberOfTouches, changedTouches: [{}] }));
+/** Selects `name` in the Options sheet, and closes the sheet. */
+export const changeOption = async (name) => {
+  await pressButton('Options');
+  await selectOption(name);
+  await pressButton('Done');
+};
 
-export const tapPad = async ({ tapCount, ratePerMinute = 110, gestureId }) => {
+export const openStandClearStep = () => pressButtons('AED arrived', 'Next', 'Next', 'Next');
+
+/** Presses the decision button `name` as soon as it is enabled. */
+export const pressDecision = async (name) => {
+  await advanceTime(DECISION_DELAY_MS);
+  await pressButton(name);
+};
+
+/** Reports one new contact. `numberOfTouches` includes the contacts that are still down. */
+export const touchPad = ({ numberOfTouches = 1 } = {}) =>
+  runAndSettle(() => getByGestureTestId('compression-pad').handlers.onTouchesDown({ numberOfTouches, changedTouches: [{}] }));
+
+export const tapPad = async ({ tapCount, ratePerMinute = 110 }) => {
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
     await advanceTime(Math.round(60000 / ratePerMinute));
-    await touchPad({ gestureId });
+    await touchPad();
   }
 };
 

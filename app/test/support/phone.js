@@ -14,7 +14,9 @@ export const restartPhone = ({ device, backupApi }, options) =>
 
 export const listSpokenLines = (device) => device.voiceLog.map((entry) => entry.text);
 
-export const isMakingSound = (device) => device.beatPlayer.isPlaying || device.clipPlayer.isPlaying || device.speech.isPlaying;
+export const isBeatAudible = ({ beatPlayer }) => beatPlayer.isPlaying && beatPlayer.volume > 0;
+
+export const isAudioPlaying = (device) => isBeatAudible(device) || device.clipPlayer.isPlaying || device.speech.isPlaying;
 
 export const throwSimulatedError = () => {
   throw new Error('Simulated failure');

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { listEvents } from '../../src/domain/session/eventLog';
 import { endSession } from '../../src/domain/session/lifecycle';
-import { createSessionRecord } from '../../src/domain/sessionRecord';
+import { createSessionReport } from '../../src/domain/session/report';
+import { createSavedRecord } from '../../src/domain/sessionRecord';
 import { encodeEvents } from '../../src/services/storage/eventCodec';
+import { FORMAT_VERSION } from '../../src/services/storage/storedFormats';
 import { addCompressions, buildSession } from './liveSession';
 
 const SAVE_TIME_MS = Date.parse('2026-06-01T12:00:00.000Z');
@@ -10,10 +11,11 @@ const SAVE_TIME_MS = Date.parse('2026-06-01T12:00:00.000Z');
 /** Returns the `{ record, events }` of a session that ran `steps`, with `overrides` applied to the record. */
 export const buildSavedSession = ({ steps = [addCompressions(30)], ...overrides } = {}) => {
   const session = buildSession([...steps, endSession], { id: randomUUID() });
-  return { record: { ...createSessionRecord(session, { owner: null, nowMs: SAVE_TIME_MS }), ...overrides }, events: listEvents(session) };
+  const { record, events } = createSessionReport(session);
+  return { record: { ...createSavedRecord(record, { owner: null, nowMs: SAVE_TIME_MS }), ...overrides }, events };
 };
 
-const createStorageEntry = (key, data) => [key, JSON.stringify({ formatVersion: 1, data })];
+const createStorageEntry = (key, data) => [key, JSON.stringify({ formatVersion: FORMAT_VERSION, data })];
 
 /** Returns the storage of a phone whose disclaimer is acknowledged. */
 export const createStorageEntries = ({ settings, sessions = [] } = {}) => [

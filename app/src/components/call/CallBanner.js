@@ -6,13 +6,13 @@ import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 import Touchable from '../common/Touchable';
 
-/** Dials the primary emergency number, or calls `onRequestConfirmation` instead if it is given. */
-const CallBanner = ({ onRequestConfirmation }) => {
+/** Dials the primary emergency number. If `isPractice`, it asks first. */
+const CallBanner = ({ isPractice }) => {
   const styles = useStyles();
-  const { number, serviceLabel, dialNumber } = usePrimaryNumber();
+  const { number, serviceLabel, dialNumber } = usePrimaryNumber({ isPractice });
 
   return (
-    <Touchable style={styles.banner} onPress={onRequestConfirmation ?? dialNumber}>
+    <Touchable style={styles.banner} onPress={dialNumber}>
       <IconTile name="phone-call" size={50} color="danger" backgroundColor="onDanger" isRound />
       <View style={styles.titles}>
         <AppText variant="heading" color="onDanger">

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../config/theme';
+import { clamp } from '../../helpers/math';
 import { MaxFontScaleContext, useColors } from '../../hooks/useTheme';
 
 // At a larger size, long words in a heading break across lines.
@@ -15,7 +16,7 @@ const AppText = ({ variant = 'body', weight, color = 'text', isCentered = false,
 
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / fontSize)}
+      maxFontSizeMultiplier={clamp(MAX_SCALED_FONT_SIZE / fontSize, 1, maxFontScale)}
       style={[themeStyle, isCentered && styles.centered, isTabular && styles.tabular, style]}
       {...props}
     />

@@ -12,14 +12,18 @@ const VARIANTS = {
   onBrand: { background: 'onBrand', foreground: 'brand' },
   info: { background: 'info', foreground: 'background' },
   aed: { background: 'aed', foreground: 'onAed' },
+  onAed: { background: 'onAed', foreground: 'onBrand' },
+  aedSoft: { background: 'aedSoft', foreground: 'onAed' },
+  light: { background: 'onBrand', foreground: 'onAed' },
   danger: { background: 'danger', foreground: 'onDanger' },
   dangerSecondary: { background: 'surfaceMuted', foreground: 'dangerText' },
   link: { foreground: 'primary' },
   dangerLink: { foreground: 'dangerText' },
-  disabled: { background: 'surfaceMuted', foreground: 'outline' },
 };
 
-/** `size` is 'regular', 'pill' or 'inline'. */
+const LABEL_VARIANTS = { large: 'heading', regular: 'button', pill: 'label', inline: 'label' };
+
+/** `size` is a key of LABEL_VARIANTS. */
 const Button = ({
   label,
   icon,
@@ -32,19 +36,19 @@ const Button = ({
   ...props
 }) => {
   const colors = useColors();
-  const { background, foreground } = VARIANTS[isDisabled ? 'disabled' : variant];
+  const { background, foreground } = VARIANTS[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
+      style={[styles.button, styles[size], { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon name={icon} size={19} color={foreground} />}
-      <AppText variant={size === 'regular' ? 'button' : 'label'} color={foreground} isCentered style={styles.label}>
+      <AppText variant={LABEL_VARIANTS[size]} color={foreground} isCentered style={styles.label}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={19} color={foreground} />}
@@ -55,8 +59,10 @@ const Button = ({
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
   regular: { minHeight: SIZES.button, paddingHorizontal: SPACING.sm, borderRadius: RADII.button },
+  large: { minHeight: 2 * SIZES.button, borderRadius: RADII.button },
   pill: { paddingHorizontal: SPACING.md + 2, borderRadius: RADII.pill },
   inline: { paddingHorizontal: SPACING.xs },
+  disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 });
 

@@ -11,7 +11,7 @@ const ListRow = ({ icon, leading, title, subtitle, value, trailing, onPress, ...
 
   return (
     <Container accessible style={styles.row} onPress={onPress} {...props}>
-      {leading ?? <Icon name={icon} color="textMuted" />}
+      {leading ?? (icon && <Icon name={icon} color="textMuted" />)}
       <View style={styles.body}>
         <View style={styles.titles}>
           <AppText variant="label">{title}</AppText>

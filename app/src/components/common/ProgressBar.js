@@ -1,11 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../config/theme';
 import { clamp } from '../../helpers/math';
-import { createStylesHook, useColors } from '../../hooks/useTheme';
+import { useColors } from '../../hooks/useTheme';
 
 /** `progress` is between 0 and 1. */
-const ProgressBar = ({ label, progress, color = 'primary' }) => {
-  const styles = useStyles();
+const ProgressBar = ({ label, progress, color = 'primary', trackColor = 'track', height = 8 }) => {
   const colors = useColors();
   const percentage = Math.round(clamp(progress, 0, 1) * 100);
 
@@ -17,16 +16,16 @@ const ProgressBar = ({ label, progress, color = 'primary' }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={styles.track}
+      style={[styles.track, { height, backgroundColor: colors[trackColor] }]}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 };
 
-const useStyles = createStylesHook((colors) => ({
-  track: { height: 8, borderRadius: RADII.pill, backgroundColor: colors.track },
+const styles = StyleSheet.create({
+  track: { borderRadius: RADII.pill },
   fill: { height: '100%', borderRadius: RADII.pill },
-}));
+});
 
 export default ProgressBar;

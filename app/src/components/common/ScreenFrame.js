@@ -1,15 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/theme';
-import { createStylesHook, useIsDark } from '../../hooks/useTheme';
+import { useColors, useIsDark } from '../../hooks/useTheme';
 
 /**
  * The background, safe area and keyboard avoidance of a screen. While `overlay` is shown, the screen reader cannot reach `children`.
  * `hasBottomBar` leaves the bottom inset to a bar in `children`.
  */
-const ScreenFrame = ({ overlay, hasBottomBar = false, children }) => {
-  const styles = useStyles();
+const ScreenFrame = ({ overlay, hasBottomBar = false, backgroundColor = 'background', children }) => {
+  const colors = useColors();
   const isDark = useIsDark();
   const insets = useSafeAreaInsets();
   const insetStyle = {
@@ -20,8 +20,8 @@ const ScreenFrame = ({ overlay, hasBottomBar = false, children }) => {
   };
 
   return (
-    <View style={styles.frame}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+    <View style={[styles.frame, { backgroundColor: colors[backgroundColor] }]}>
+      <StatusBar style={isDark && backgroundColor !== 'aed' ? 'light' : 'dark'} />
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <View aria-hidden={Boolean(overlay)} collapsable={false} style={[styles.content, insetStyle]}>
           {children}
@@ -32,9 +32,9 @@ const ScreenFrame = ({ overlay, hasBottomBar = false, children }) => {
   );
 };
 
-const useStyles = createStylesHook((colors) => ({
-  frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
   content: { flex: 1 },
-}));
+});
 
 export default ScreenFrame;

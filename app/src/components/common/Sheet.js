@@ -12,7 +12,7 @@ const SLIDE_DURATION_MS = 200;
 const SLIDE_DISTANCE = 240;
 
 /** A bottom sheet for the `overlay` of a ScreenFrame. It is a plain view, because a native modal can freeze the iOS stack. */
-const Sheet = ({ title, message, headerAction, closesOnScrimPress = true, onClose, children }) => {
+const Sheet = ({ title, message, headerAction, closesOnScrimPress = true, gap = SPACING.md, onClose, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -32,9 +32,9 @@ const Sheet = ({ title, message, headerAction, closesOnScrimPress = true, onClos
         <Pressable accessible={false} style={styles.scrim} onPress={closesOnScrimPress ? onClose : undefined} />
       </Animated.View>
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
-        <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
+        <ScrollView bounces={false} contentContainerStyle={[styles.content, { gap, paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="figure" style={styles.title}>
+            <AppText role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
             {headerAction}
@@ -57,7 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.md, paddingTop: SPACING.xl },
+  content: { paddingTop: SPACING.lg + SPACING.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   title: { flexShrink: 1 },
 }));

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { CONTENT_COLUMN, SIZES } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
-import { selectIsSessionRunning } from '../../store/live/liveSlice';
+import { selectIsSessionInProgress } from '../../store/live/liveSlice';
 import { hideToast, selectToast } from '../../store/toastSlice';
 import Notice from './Notice';
 
@@ -19,7 +19,7 @@ const Toast = () => {
   const toast = useSelector(selectToast);
 
   // The header of Live Session holds the call button, which must stay visible.
-  const topOffset = useSelector(selectIsSessionRunning) ? SIZES.button : 0;
+  const topOffset = useSelector(selectIsSessionInProgress) ? SIZES.button : 0;
 
   useAnnouncement(toast?.message);
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { PROTOCOLS } from '../../config/protocols';
 import { SPACING } from '../../config/theme';
+import { getDisplayedCounts } from '../../domain/recordCounts';
 import { capitalize, formatCount, formatDuration } from '../../helpers/format';
 import { useServices } from '../../hooks/useServices';
 import AppText from '../common/AppText';
@@ -11,6 +12,7 @@ import SyncLabel from './SyncLabel';
 
 const HistoryRow = ({ record, onPress }) => {
   const { formatDateTime } = useServices().dateFormatter;
+  const { compressionCount, cycleCount, isEstimate } = getDisplayedCounts(record);
   const { icon, label } = PROTOCOLS[record.ageGroup];
 
   return (
@@ -25,8 +27,8 @@ const HistoryRow = ({ record, onPress }) => {
           </AppText>
         </View>
         <AppText variant="caption" color="textMuted">
-          {record.estimatedCompressions > 0 && 'About '}
-          {formatCount(record.totalCompressions, 'compression')} · {formatCount(record.cyclesCompleted, 'cycle')}
+          {isEstimate && 'About '}
+          {formatCount(compressionCount, 'compression')} · {formatCount(cycleCount, 'cycle')}
         </AppText>
         <View style={styles.line}>
           <AppText variant="caption" color="textMuted">

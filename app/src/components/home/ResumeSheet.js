@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { PROTOCOLS } from '../../config/protocols';
 import { SPACING } from '../../config/theme';
-import { getDurationSec } from '../../domain/session/lifecycle';
-import { formatDuration, pluralize } from '../../helpers/format';
+import { getDisplayedCounts } from '../../domain/recordCounts';
+import { getWallClockOffsetMs, isStale } from '../../domain/session/interruption';
+import { createSessionReport } from '../../domain/session/report';
+import { formatDuration, formatEstimate, formatInteger, pluralize } from '../../helpers/format';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
 import { createStylesHook } from '../../hooks/useTheme';
-import { archiveInterruptedSession, endInterruptedSession, resumeInterruptedSession } from '../../store/live/recoveryThunks';
+import { endInterruptedSession, resumeInterruptedSession, saveInterruptedSession } from '../../store/live/recoveryThunks';
 import CallButton from '../call/CallButton';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -19,35 +22,43 @@ const ResumeSheet = ({ session }) => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { formatDateTime } = useServices().dateFormatter;
+  const { dateFormatter } = useServices();
+  const nowMs = useCurrentTime();
+  const isNewCprLikely = session.isPractice || isStale(session, getWallClockOffsetMs(session, nowMs));
+  const { record } = createSessionReport(session);
+  const { compressionCount, cycleCount, isEstimate } = getDisplayedCounts(record);
   const activity = `${PROTOCOLS[session.ageGroup].label} CPR${session.isPractice ? ' practice' : ''}`;
 
   const endSession = () => dispatch(endInterruptedSession());
 
   const startNewSession = () => {
-    dispatch(archiveInterruptedSession());
+    dispatch(saveInterruptedSession());
     navigation.navigate('Setup');
   };
+
+  const resumeAction = { label: 'Resume', onPress: () => dispatch(resumeInterruptedSession()) };
+  const startAction = { label: 'Start new CPR', onPress: startNewSession };
+  const [mainAction, secondaryAction] = isNewCprLikely ? [startAction, resumeAction] : [resumeAction, startAction];
 
   return (
     <Sheet
       title="Resume or end?"
-      message={`${activity} was interrupted ${formatDateTime(Date.parse(session.startedAt) + session.offsetMs)}.`}
-      headerAction={<CallButton variant="dangerSecondary" size="pill" />}
+      message={`${activity} was interrupted ${dateFormatter.formatDateTime(Date.parse(session.startedAt) + session.offsetMs)}.`}
+      headerAction={<CallButton variant="dangerSecondary" size="pill" isPractice={session.isPractice} />}
       closesOnScrimPress={false}
       onClose={endSession}
     >
       <Card style={styles.counts}>
-        <Columns>
-          <Stat label="Time" value={formatDuration(getDurationSec(session))} />
-          <Stat label={pluralize(session.totals.cycleCount, 'Cycle')} value={session.totals.cycleCount} />
-          <Stat label={pluralize(session.totals.compressionCount, 'Compression')} value={session.totals.compressionCount} />
+        <Columns weights={[3, 3, 4]}>
+          <Stat label="Time" value={formatDuration(record.durationSec)} />
+          <Stat label={pluralize(cycleCount, 'Cycle')} value={formatEstimate(cycleCount, isEstimate && cycleCount > 0)} />
+          <Stat label={pluralize(compressionCount, 'Compression')} value={formatEstimate(formatInteger(compressionCount), isEstimate)} />
         </Columns>
       </Card>
-      <Button label="Resume" icon="play" variant="danger" onPress={() => dispatch(resumeInterruptedSession())} />
+      <Button icon="play" variant="danger" {...mainAction} />
       <Columns>
         <Button label="End" variant="secondary" onPress={endSession} />
-        <Button label="Start new CPR" variant="secondary" onPress={startNewSession} />
+        <Button variant="secondary" {...secondaryAction} />
       </Columns>
     </Sheet>
   );

@@ -1,40 +1,36 @@
 import { StyleSheet, View } from 'react-native';
-import { PROTOCOLS } from '../../config/protocols';
+import { describeRatio, describeRescuers } from '../../config/protocolLabels';
 import { SPACING } from '../../config/theme';
+import { getProtocol, getVentilationMode, isGuidedView } from '../../domain/session/protocol';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import CallButton from '../call/CallButton';
-import Button from '../common/Button';
+import AppText from '../common/AppText';
 import PracticeBadge from '../common/PracticeBadge';
 
-const formatRatio = ({ ageGroup, cycleTarget, isHandsOnly }) => {
-  const { label, breaths } = PROTOCOLS[ageGroup];
-  return isHandsOnly ? 'Hands-only' : `${label} · ${cycleTarget}:${breaths}`;
+/** The Pro view shows the ratio in its own control. */
+const getTitle = (session) => {
+  const ratioText = describeRatio({ ...session, ventilationMode: getVentilationMode(session) });
+  return `${getProtocol(session).label} · ${isGuidedView(session) ? ratioText : describeRescuers(session.rescuers)}`;
 };
 
-const LiveHeader = ({ onOpenRatio, onPracticeCall }) => {
-  const ratioText = useSessionValue(formatRatio);
+const LiveHeader = () => {
+  const title = useSessionValue(getTitle);
   const isPractice = useSessionValue((session) => session.isPractice);
 
   return (
     <View style={styles.header}>
-      <Button
-        label={ratioText}
-        accessibilityHint="Changes rescuers and breaths"
-        trailingIcon="chevron-down"
-        variant="secondary"
-        size="pill"
-        style={styles.chip}
-        onPress={onOpenRatio}
-      />
+      <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
       {isPractice && <PracticeBadge />}
-      <CallButton size="pill" style={styles.callButton} onRequestConfirmation={isPractice ? onPracticeCall : undefined} />
+      <CallButton size="pill" isPractice={isPractice} style={styles.callButton} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  chip: { flexShrink: 1, gap: SPACING.xs, paddingRight: SPACING.sm },
+  title: { flexShrink: 1, paddingHorizontal: SPACING.xs },
   callButton: { marginLeft: 'auto' },
 });
 

@@ -1,20 +1,24 @@
-import { getCycleNumber } from '../../domain/session/cycles';
-import { getDurationSec } from '../../domain/session/lifecycle';
-import { formatDuration } from '../../helpers/format';
+import { getCounters } from '../../domain/session/counters';
+import { isGuidedView } from '../../domain/session/protocol';
+import { formatEstimate, formatInteger, formatOptional } from '../../helpers/format';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import Columns from '../common/Columns';
 import Stat from '../common/Stat';
+import TimeCounter from './TimeCounter';
+
+const PRO_WEIGHTS = [4, 3, 5, 3];
 
 const SessionCounters = () => {
-  const durationSec = useSessionValue(getDurationSec);
-  const cycleNumber = useSessionValue(getCycleNumber);
-  const compressionCount = useSessionValue((session) => session.totals.compressionCount);
+  const { cycleNumber, total, isEstimate } = useSessionValue(getCounters);
+  const isGuided = useSessionValue(isGuidedView);
+  const shockCount = useSessionValue((session) => session.totals.shockCount);
 
   return (
-    <Columns>
-      <Stat label="Time" value={formatDuration(durationSec)} />
-      <Stat label="Cycle" value={cycleNumber} />
-      <Stat label="Total" value={compressionCount} />
+    <Columns weights={isGuided ? [] : PRO_WEIGHTS}>
+      <TimeCounter />
+      <Stat label="Cycle" value={formatOptional(cycleNumber)} />
+      <Stat label="Total" value={formatEstimate(formatInteger(total), isEstimate)} />
+      {!isGuided && <Stat label="Shocks" value={shockCount} />}
     </Columns>
   );
 };

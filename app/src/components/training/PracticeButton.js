@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Button from '../common/Button';
 
-const PracticeButton = (buttonProps) => {
+const PracticeButton = ({ ageGroup, ...buttonProps }) => {
   const navigation = useNavigation();
-  return <Button label="Practise now" onPress={() => navigation.navigate('Setup', { isFromTraining: true })} {...buttonProps} />;
+  return <Button label="Practise now" onPress={() => navigation.navigate('Setup', { practiceAgeGroup: ageGroup })} {...buttonProps} />;
 };
 
 export default PracticeButton;

@@ -36,7 +36,7 @@ const ProtocolCard = ({ protocol }) => {
           </View>
         ))}
       </View>
-      <PracticeButton icon="play" variant="onBrand" style={styles.button} />
+      <PracticeButton ageGroup={protocol.ageGroup} icon="play" variant="onBrand" style={styles.button} />
     </View>
   );
 };

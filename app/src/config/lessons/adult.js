@@ -6,7 +6,7 @@ export const ADULT_LESSONS = [
     subtitle: PROTOCOLS.adult.handText,
     images: [
       { name: 'hands-adult', caption: 'Two hands, stacked on the centre of the chest.' },
-      { name: 'posture-adult', caption: 'Elbows straight, shoulders above your hands, fingers lifted off the ribs.' },
+      { name: 'push-adult', caption: 'Elbows straight, shoulders above your hands, fingers lifted off the ribs.' },
     ],
     steps: [
       'If they do not respond and are not breathing normally, **call for help on speaker**. Gasping is not breathing.',
@@ -61,6 +61,7 @@ export const ADULT_LESSONS = [
     images: [
       { name: 'aed-power', caption: 'Switching on an AED.' },
       { name: 'pads-adult', caption: 'One pad below their right collarbone, one below their left armpit.' },
+      { name: 'pads-adult-female', caption: 'Move a bra aside. Put the pads on bare skin, clear of the breast.' },
     ],
     steps: [
       'Send someone for the AED while you push. **Switch it on and follow its voice.**',

@@ -1,76 +1,96 @@
-import { AED_STEP_INDEXES, AED_STEPS, LIFT_PHONE_STEP, PADS_ATTACHED_STEP } from '../../config/aedSteps';
-import { clamp } from '../../helpers/math';
-import { startCycle } from './cycles';
+/* The AED Guide of the guided view. The Pro view's rhythm check is its stand-clear steps, shown as one screen. */
+import { AED_STEP_IDS, AED_STEP_ORDER, AED_STEPS, PADS_ATTACHED_STEP } from '../../config/aedSteps';
+import { EVENT_TYPES, PHASES } from '../../config/sessionModel';
 import { logEvent } from './eventLog';
-import { resumeSession } from './lifecycle';
-import { PUSH_STEP_INDEX, showStep } from './narration';
-import { isStandingClear } from './phase';
-import { markPhoneLifted } from './sensor';
+import { NOTICES } from './notices';
+import { resumeSession } from './pause';
+import { isGuidedView } from './protocol';
+import { isSensorMode } from './sensor';
+import { restartCompressions, stopCompressions } from './transitions';
 
-const RESTART_PROMPT_DELAY_MS = 30000;
-const RESTART_PROMPT_INTERVAL_MS = 10000;
+export const HANDS_OFF_LIMIT_MS = 10000;
 
-/** The last step closes itself, because the rescuer's hands are back on the chest. */
-const RESUME_STEP_DURATION_MS = 10000;
+const SETUP_TIMEOUT_MS = 60000;
+const ANALYSIS_TIMEOUT_MS = 40000;
 
-const INITIAL_GUIDE = { stepIndex: AED_STEP_INDEXES.power, idleMs: 0, isReopened: false, isAnalysisLogged: false, isShockLogged: false };
+const STAND_CLEAR_STEP_IDS = [AED_STEP_IDS.standClear, AED_STEP_IDS.analyze, AED_STEP_IDS.shock];
 
-const isAtAedStep = (session, stepId) => session.aedGuide?.stepIndex === AED_STEP_INDEXES[stepId];
+export const isInAnalysis = (session) => session.phase === PHASES.analysis;
 
-const updateGuide = (session, changes) => ({ ...session, aedGuide: { ...(session.aedGuide ?? INITIAL_GUIDE), ...changes } });
-
-const logAnalysisOnce = (session) => {
-  if (session.aedGuide.isAnalysisLogged) return session;
-  return updateGuide({ ...logEvent(session, 'aed_analyse'), roundMs: 0 }, { isAnalysisLogged: true });
-};
-
-const restartCpr = (session) => ({ ...startCycle(showStep(markPhoneLifted(session), PUSH_STEP_INDEX)), roundMs: 0 });
-
-/** Returns the step that the guide shows, or null if it is closed. */
+/** Returns the step that the guide shows, with its `id`, or null if the guide is closed. */
 export const getAedStep = (session) => {
   if (session.aedGuide === null) return null;
-  if (isAtAedStep(session, 'standClear') && session.inputMode === 'sensor') return LIFT_PHONE_STEP;
-  if (isAtAedStep(session, 'pads') && session.aedGuide.isReopened) return PADS_ATTACHED_STEP;
-  return AED_STEPS[session.ageGroup][session.aedGuide.stepIndex];
+  const { stepId, isReopened } = session.aedGuide;
+  const step = isReopened ? PADS_ATTACHED_STEP : AED_STEPS[session.ageGroup][stepId];
+  return { id: stepId, ...step, ...(isSensorMode(session) && step.withSensor) };
 };
 
-/** Opens the guide at `stepIndex` and resumes a paused session. Only `recordShockDecision` leads to the last step, which is final. */
-export const showAedStep = (session, stepIndex) => {
-  if (isAtAedStep(session, 'resume')) return session;
-  const next = updateGuide(resumeSession(session), {
-    stepIndex: clamp(stepIndex, 0, AED_STEP_INDEXES.shock),
-    idleMs: 0,
-    isReopened: false,
-  });
-  if (!isStandingClear(next)) return updateGuide(next, { isAnalysisLogged: false });
-  return stepIndex >= AED_STEP_INDEXES.analyse ? logAnalysisOnce(next) : next;
+const setAedStep = (session, stepId, fields) => ({ ...session, aedGuide: { stepId, stepMs: 0, idleMs: 0, isReopened: false, ...fields } });
+
+const getAdjacentStepId = (session, direction) => AED_STEP_ORDER[AED_STEP_ORDER.indexOf(session.aedGuide.stepId) + direction];
+
+/** Logs an analysis and restarts the round, unless the last analysis still awaits its decision. */
+export const logAnalysisOnce = (session) =>
+  session.isAnalysisOpen ? session : logEvent({ ...session, isAnalysisOpen: true, roundMs: 0 }, EVENT_TYPES.aedAnalysis);
+
+/** Logs the first arrival and starts the round. Like every use of the AED, it resumes a paused session. */
+export const registerAed = (session) => {
+  const activeSession = resumeSession(session);
+  return session.hasAed ? activeSession : logEvent({ ...activeSession, hasAed: true, roundMs: 0 }, EVENT_TYPES.aedArrived);
 };
 
-/** After the first analysis the AED is attached, so the guide opens one step before "stand clear". */
+const canOpenGuide = (session) => !isInAnalysis(session) && session.phase !== PHASES.circulation;
+
+/** After the first analysis the AED is attached, so the guide opens one step before "Stand clear". */
 export const openAedGuide = (session) => {
-  const sessionWithAed = session.hasAed ? session : { ...logEvent(session, 'aed_arrived'), hasAed: true, roundMs: 0 };
-  if (session.totals.analysisCount === 0) return showAedStep(sessionWithAed, AED_STEP_INDEXES.power);
-  return updateGuide(showAedStep(sessionWithAed, AED_STEP_INDEXES.pads), { isReopened: true });
+  if (!canOpenGuide(session) || !isGuidedView(session)) return session;
+  const isReopened = session.totals.analysisCount > 0;
+  const equippedSession = registerAed(session);
+  return setAedStep(equippedSession, isReopened ? AED_STEP_IDS.pads : AED_STEP_IDS.power, { isReopened });
 };
 
-export const closeAedGuide = (session) => ({ ...(isStandingClear(session) ? restartCpr(session) : session), aedGuide: null });
-
-export const recordShockDecision = (session, { isShockDelivered }) => {
-  if (!isAtAedStep(session, 'shock')) return session;
-  const nextSession = isShockDelivered ? logEvent(session, 'shock') : session;
-  return updateGuide(restartCpr(nextSession), { stepIndex: AED_STEP_INDEXES.resume, idleMs: 0, isShockLogged: isShockDelivered });
+/** The guided view logs the analysis at the next step, so that a "Stand clear" that is left at once logs none. */
+export const startAnalysis = (session) => {
+  if (!canOpenGuide(session)) return session;
+  const equippedSession = registerAed(session);
+  const stoppedSession = stopCompressions(equippedSession, PHASES.analysis);
+  const clearSession = setAedStep(stoppedSession, AED_STEP_IDS.standClear);
+  return isGuidedView(session) ? clearSession : logAnalysisOnce(clearSession);
 };
 
-export const registerAedGuideTouch = (session) => (isStandingClear(session) ? updateGuide(session, { idleMs: 0 }) : session);
+/** Closes the guide and any analysis, and starts a round with a fresh cycle, announced by `notice`. */
+export const startRound = (session, notice) =>
+  restartCompressions({ ...session, aedGuide: null, isAnalysisOpen: false, roundMs: 0 }, notice);
+
+export const closeAedGuide = (session) => (isInAnalysis(session) ? startRound(session, NOTICES.pushAgain) : { ...session, aedGuide: null });
+
+/** The analysis stays open, so the next rhythm check belongs to it. */
+export const pushWhileCharging = (session) =>
+  isInAnalysis(session) ? restartCompressions({ ...session, aedGuide: null }, NOTICES.pushAgain) : session;
+
+/** Moves one step forward or back. Only a decision leads to the last step. */
+export const moveAedStep = (session, direction) => {
+  const stepId = session.aedGuide && getAdjacentStepId(session, direction);
+  if (!stepId || stepId === AED_STEP_IDS.resume) return session;
+
+  const isStandClearStep = STAND_CLEAR_STEP_IDS.includes(stepId);
+  const steppedSession = setAedStep(session, stepId);
+  if (!isInAnalysis(session)) return isStandClearStep ? startAnalysis(session) : steppedSession;
+  return isStandClearStep ? logAnalysisOnce(steppedSession) : restartCompressions(steppedSession, NOTICES.pushAgain);
+};
+
+/** Returns the time until an untouched analysis ends by itself. */
+export const getAnalysisRemainingMs = (session) => ANALYSIS_TIMEOUT_MS - session.aedGuide.idleMs;
 
 export const advanceAedGuide = (session, elapsedMs) => {
   if (session.aedGuide === null) return session;
   const idleMs = session.aedGuide.idleMs + elapsedMs;
-  return isAtAedStep(session, 'resume') && idleMs >= RESUME_STEP_DURATION_MS ? closeAedGuide(session) : updateGuide(session, { idleMs });
-};
+  const stepMs = session.aedGuide.stepMs + elapsedMs;
+  if (isInAnalysis(session) && idleMs >= ANALYSIS_TIMEOUT_MS) return startRound(session, NOTICES.analysisTimeout);
+  if (idleMs >= SETUP_TIMEOUT_MS) return closeAedGuide(session);
 
-/** Returns how many restart prompts have fallen due since the last touch on a stand-clear step. */
-export const getRestartPromptCount = (session) => {
-  if (!isStandingClear(session) || session.aedGuide.idleMs < RESTART_PROMPT_DELAY_MS) return 0;
-  return 1 + Math.floor((session.aedGuide.idleMs - RESTART_PROMPT_DELAY_MS) / RESTART_PROMPT_INTERVAL_MS);
+  const { durationMs = Infinity } = getAedStep(session);
+  if (stepMs < durationMs) return { ...session, aedGuide: { ...session.aedGuide, idleMs, stepMs } };
+  const steppedSession = setAedStep(session, getAdjacentStepId(session, 1), { idleMs, stepMs: stepMs - durationMs });
+  return logAnalysisOnce(steppedSession);
 };

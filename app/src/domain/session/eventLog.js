@@ -1,4 +1,4 @@
-import { addEventToTotals } from '../metrics';
+import { addEventToTotals } from './totals';
 
 // Only the open chunk is copied by an append and rewritten by a checkpoint, so neither cost grows with the session's length.
 const EVENTS_PER_CHUNK = 100;
@@ -10,10 +10,14 @@ const appendEvent = ({ closedChunks, openChunk }, event) =>
     ? { closedChunks, openChunk: [...openChunk, event] }
     : { closedChunks: [...closedChunks, openChunk], openChunk: [event] };
 
-/** Appends an event at the current offset of `session` and updates its totals. */
-export const logEvent = (session, type, value = null) => {
-  const event = { at: session.offsetMs, type, value };
+/** Appends an event and updates the totals. Unless `fields` says otherwise, the event is at the current offset and has no value. */
+export const logEvent = (session, type, fields) => {
+  const event = { at: session.offsetMs, type, value: null, ...fields };
   return { ...session, eventLog: appendEvent(session.eventLog, event), totals: addEventToTotals(session.totals, event) };
 };
 
-export const listEvents = ({ eventLog }) => [...eventLog.closedChunks, eventLog.openChunk].flat();
+/** Returns the events in order of `at`. The log itself is not sorted, because an interval is appended when it ends. */
+export const listEvents = ({ eventLog }) => {
+  const events = [...eventLog.closedChunks, eventLog.openChunk].flat();
+  return events.sort((first, second) => first.at - second.at);
+};

@@ -1,40 +1,62 @@
-import { addCompressionToCycle, isGivingBreaths } from './cycles';
+import { AGE_GROUPS, EVENT_TYPES, INPUT_MODES, PHASES, SENSOR_STATUSES } from '../../config/sessionModel';
+import { isSameRun } from '../rate';
+import { registerActivity } from './activity';
+import { endBreathBreak, isInPacedBreak } from './breaths';
+import { addCompressionToCycle } from './cycles';
 import { logEvent } from './eventLog';
-import { isAtPushStep, PUSH_STEP_INDEX, showStep } from './narration';
-import { addCompressionToPace, getRate } from './pace';
+import { addCompressionToPace, getRate, resetRate } from './pace';
+import { stopPacing } from './pacing';
 import { isPerformingCpr } from './phase';
-import { INITIAL_SENSOR, registerSensorPeak } from './sensor';
+import { logProtocolChange } from './protocol';
+import { sensorSchema } from './schema';
+import { isSensorMode, registerSensorCompression } from './sensor';
+import { skipSteps } from './steps';
 
-const HANDS_FREE_SUGGESTION_DELAY_MS = 24000;
+/** Fewer consecutive compressions can be stray touches, which never change the guidance. */
+const RUN_LENGTH = 3;
 
-export const isInputModeAllowed = (ageGroup, inputMode) => !(ageGroup === 'infant' && inputMode === 'sensor');
+export const isInputModeAllowed = (ageGroup, inputMode) => !(ageGroup === AGE_GROUPS.infant && inputMode === INPUT_MODES.sensor);
 
 export const setInputMode = (session, inputMode) => {
   if (inputMode === session.inputMode || !isInputModeAllowed(session.ageGroup, inputMode)) return session;
-  return { ...session, inputMode, rateWindow: [], sensor: INITIAL_SENSOR };
+  return resetRate({ ...session, inputMode, sensor: sensorSchema.parse({}) });
 };
 
-/** A lone rescuer has no hand free to tap, and without a count would never get a breath prompt. */
-export const shouldSuggestHandsFree = ({ viewMode, inputMode, totals, narrationMs }) =>
-  viewMode === 'guided' && inputMode === 'tap' && totals.compressionCount === 0 && narrationMs >= HANDS_FREE_SUGGESTION_DELAY_MS;
+export const isAcceptingInput = (session, inputMode) => inputMode === session.inputMode && isPerformingCpr(session);
 
-export const isAcceptingInput = (session, source) => source === session.inputMode && isPerformingCpr(session);
-
-const isRateMeasurable = ({ inputMode, sensor }) => inputMode === 'tap' || (inputMode === 'sensor' && sensor.status === 'ok');
-
-/** Counts one compression at the current offset. `source` is the input mode that produced it. */
-export const recordCompression = (session, source) => {
-  if (!isAcceptingInput(session, source)) return session;
-
-  let next = { ...session, countsByMode: { ...session.countsByMode, [source]: session.countsByMode[source] + 1 } };
-  if (source === 'sensor') next = registerSensorPeak(next);
-  else if (session.totals.compressionCount === 0) next = showStep(next, PUSH_STEP_INDEX);
-  next = isRateMeasurable(session) ? addCompressionToPace(next) : { ...next, rateWindow: [] };
-  return addCompressionToCycle(logEvent(next, 'compression', getRate(next)));
+/** Measurement takes over from the opening, from pacing and from a paced breath break. */
+const confirmRun = (session) => {
+  const measuredSession = stopPacing({ ...session, hasMeasuredRun: true }, session.run.startAt);
+  if (session.phase === PHASES.opening) return skipSteps(measuredSession);
+  return isInPacedBreak(session) ? endBreathBreak(measuredSession) : logProtocolChange(measuredSession);
 };
 
-/** Counts a metronome beat as a compression if the rescuer has been told to push. */
-export const recordBeat = (session) => {
-  const hasStartedPushing = isAtPushStep(session) || session.countsByMode.metronome > 0;
-  return hasStartedPushing && !isGivingBreaths(session) ? recordCompression(session, 'metronome') : session;
+const addCompressionToRun = (session, at) => {
+  const { run, totals } = session;
+  const nextRun = isSameRun(totals.lastCompressionMs, at) ? { ...run, length: run.length + 1 } : { length: 1, startAt: at };
+  const extendedSession = { ...session, run: nextRun };
+  return nextRun.length === RUN_LENGTH ? confirmRun(extendedSession) : extendedSession;
+};
+
+const logCompression = (session, at) => {
+  const { countsByMode, inputMode, sensor } = session;
+  const isRateMeasurable = !isSensorMode(session) || sensor.status === SENSOR_STATUSES.ok;
+  const ratedSession = isRateMeasurable ? addCompressionToPace(session, at) : resetRate(session);
+  const loggedSession = logEvent(ratedSession, EVENT_TYPES.compression, { at, value: getRate(ratedSession) });
+  return registerActivity({ ...loggedSession, countsByMode: { ...countsByMode, [inputMode]: countsByMode[inputMode] + 1 } });
+};
+
+const addCompression = (session, at) => {
+  const runSession = addCompressionToRun(session, at);
+  const loggedSession = logCompression(runSession, at);
+  return addCompressionToCycle(loggedSession);
+};
+
+export const recordTap = (session) => (isAcceptingInput(session, INPUT_MODES.tap) ? addCompression(session, session.offsetMs) : session);
+
+/** Counts the compressions that the detector has just confirmed. `agesMs` gives how long ago each one was, oldest first. */
+export const recordSensorCompressions = (session, agesMs) => {
+  if (!isAcceptingInput(session, INPUT_MODES.sensor)) return session;
+  const offsetsMs = agesMs.map((ageMs) => Math.max(session.offsetMs - ageMs, session.totals.lastCompressionMs ?? 0));
+  return offsetsMs.reduce(addCompression, registerSensorCompression(session));
 };

@@ -1,24 +1,44 @@
-import { appendToRateWindow, calculateRate, classifyRate } from '../rate';
+import { PACES } from '../../config/sessionModel';
+import { appendToRateWindow, calculateRate, classifyRate, expireRateWindow } from '../rate';
 
-const OFF_TARGET_RUN_LENGTH = 4;
+// A pace is steady if this many of the recent intervals have it. A missed or a doubled tap changes at most two.
+const RECENT_INTERVAL_COUNT = 6;
+const STEADY_INTERVAL_COUNT = 4;
+
 const MIN_PROMPT_INTERVAL_MS = 5000;
-const PROMPT_LIFETIME_MS = 3000;
+const PROMPT_LIFETIME_MS = 2000;
 
 export const getRate = (session) => calculateRate(session.rateWindow);
 
-export const getPace = (session) => classifyRate(getRate(session));
+/** Returns the pace of the displayed rate if the recent intervals agree with it, otherwise null. */
+export const getSteadyPace = (session) => {
+  const pace = classifyRate(getRate(session));
+  const agreeingPaces = session.intervalPaces.filter((intervalPace) => intervalPace === pace);
+  return agreeingPaces.length >= STEADY_INTERVAL_COUNT ? pace : null;
+};
 
 const getPromptAgeMs = ({ pacePrompt, offsetMs }) => (pacePrompt === null ? Infinity : offsetMs - pacePrompt.offsetMs);
 
-/** Returns true while the last pace prompt is recent and still describes the pace. */
-export const isPacePromptCurrent = (session) =>
-  getPromptAgeMs(session) < PROMPT_LIFETIME_MS && session.pacePrompt.pace === getPace(session);
+/** Returns true while the last pace prompt is recent. */
+export const isPacePromptCurrent = (session) => getPromptAgeMs(session) < PROMPT_LIFETIME_MS;
 
-/** Adds a measured compression at the current offset to the rate, and issues a pace prompt if one is due. */
-export const addCompressionToPace = (session) => {
-  const rateWindow = appendToRateWindow(session.rateWindow, session.offsetMs);
-  const pace = classifyRate(calculateRate(rateWindow));
-  const offTargetCount = pace === 'slow' || pace === 'fast' ? session.offTargetCount + 1 : 0;
-  const isPromptDue = offTargetCount >= OFF_TARGET_RUN_LENGTH && getPromptAgeMs(session) >= MIN_PROMPT_INTERVAL_MS;
-  return { ...session, rateWindow, offTargetCount, pacePrompt: isPromptDue ? { pace, offsetMs: session.offsetMs } : session.pacePrompt };
+/** A correction repeats while it applies. "Good pace" follows a correction once. */
+const isPromptDue = (session, pace) => {
+  if (pace === null) return false;
+  if (pace !== PACES.good) return getPromptAgeMs(session) >= MIN_PROMPT_INTERVAL_MS;
+  return session.pacePrompt !== null && session.pacePrompt.pace !== PACES.good;
+};
+
+export const resetRate = (session) => ({ ...session, rateWindow: [], intervalPaces: [] });
+
+/** Adds a measured compression at the offset `at` to the rate, and issues a pace prompt if one is due. */
+export const addCompressionToPace = (session, at) => {
+  const previousWindow = expireRateWindow(session.rateWindow, at);
+  const rateWindow = appendToRateWindow(previousWindow, at);
+  const intervalRate = calculateRate(rateWindow.slice(-2));
+  const intervalPaces = intervalRate === null ? [] : [...session.intervalPaces, classifyRate(intervalRate)].slice(-RECENT_INTERVAL_COUNT);
+  const ratedSession = { ...session, rateWindow, intervalPaces };
+
+  const pace = getSteadyPace(ratedSession);
+  return isPromptDue(session, pace) ? { ...ratedSession, pacePrompt: { pace, offsetMs: session.offsetMs } } : ratedSession;
 };

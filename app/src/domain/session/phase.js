@@ -1,14 +1,17 @@
-import { AED_STEP_INDEXES } from '../../config/aedSteps';
+import { PHASES, STATUSES } from '../../config/sessionModel';
+import { logProtocolChange } from './protocol';
 
-export const isRunning = (session) => session !== null && session.status !== 'ended';
+const CPR_PHASES = [PHASES.opening, PHASES.compressions, PHASES.breaths];
 
-export const isPaused = (session) => session.status === 'paused';
+/** Returns true if `session` is active or paused. It may be null. */
+export const isInProgress = (session) => session !== null && session.status !== STATUSES.ended;
 
-/** Returns true from the stand-clear step of the AED Guide until the shock decision. */
-export const isStandingClear = ({ aedGuide }) =>
-  aedGuide !== null && aedGuide.stepIndex >= AED_STEP_INDEXES.standClear && aedGuide.stepIndex <= AED_STEP_INDEXES.shock;
+export const isActive = (session) => session.status === STATUSES.active;
 
-/** Returns true while the beat runs, compressions count and CPR time accrues. Breath breaks are included. */
-export const isPerformingCpr = (session) => session.status === 'active' && !isStandingClear(session);
+export const isPaused = (session) => session.status === STATUSES.paused;
 
-export const isInBreathBreak = (session) => session.breathBreak !== null;
+/** Returns true while the beat runs, compressions count and the 2 minutes accrue. */
+export const isPerformingCpr = (session) => isActive(session) && CPR_PHASES.includes(session.phase);
+
+/** The only function that changes `phase`. */
+export const enterPhase = (session, phase) => logProtocolChange({ ...session, phase, phaseMs: 0 });

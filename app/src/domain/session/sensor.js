@@ -1,45 +1,42 @@
-import { isSameRun } from '../rate';
-import { isAtPushStep, PUSH_STEP_INDEX, showStep } from './narration';
-import { isInBreathBreak, isPerformingCpr } from './phase';
+import { INPUT_MODES, PHASES, SENSOR_STATUSES } from '../../config/sessionModel';
+import { isPerformingCpr } from './phase';
 
 const NO_PEAK_TIMEOUT_MS = 4000;
 
-/** `status` is 'ok', 'slow' (the sample rate is too low to measure a rate), 'missing' or 'stopped' (the app is not sampling). */
-export const INITIAL_SENSOR = { status: 'ok', idleMs: 0, isOnChest: false, isTapOfferDismissed: false };
-
 const updateSensor = (session, changes) => ({ ...session, sensor: { ...session.sensor, ...changes } });
 
-const isExpectingPeaks = (session) => {
-  const isSampling = session.inputMode === 'sensor' && session.sensor.status !== 'stopped';
-  return isSampling && isPerformingCpr(session) && isAtPushStep(session) && !isInBreathBreak(session) && session.aedGuide === null;
-};
+export const isSensorMode = (session) => session.inputMode === INPUT_MODES.sensor;
+
+const isSampling = (session) => isSensorMode(session) && session.sensor.status !== SENSOR_STATUSES.stopped && isPerformingCpr(session);
 
 export const shouldOfferTap = (session) => {
   const { status, idleMs, isTapOfferDismissed } = session.sensor;
-  return isExpectingPeaks(session) && !isTapOfferDismissed && (status !== 'ok' || idleMs >= NO_PEAK_TIMEOUT_MS);
+  const hasProblem = status !== SENSOR_STATUSES.ok || idleMs >= NO_PEAK_TIMEOUT_MS;
+  return isSampling(session) && session.aedGuide === null && hasProblem && !isTapOfferDismissed;
 };
 
-export const isAwaitingPlacement = ({ inputMode, sensor }) => inputMode === 'sensor' && sensor.status === 'ok' && !sensor.isOnChest;
+export const isAwaitingPlacement = (session) =>
+  isSensorMode(session) && session.sensor.status === SENSOR_STATUSES.ok && !session.sensor.isOnChest;
 
 export const markPhoneLifted = (session) => updateSensor(session, { isOnChest: false });
 
 export const resetSensorIdleTime = (session) => updateSensor(session, { idleMs: 0 });
 
-export const advanceSensorIdleTime = (session, elapsedMs) =>
-  updateSensor(session, { idleMs: isExpectingPeaks(session) ? session.sensor.idleMs + elapsedMs : 0 });
+/** For a peak that is not confirmed yet. A visible offer stays, because reaching for its buttons moves the phone. */
+export const postponeTapOffer = (session) => (shouldOfferTap(session) ? session : resetSensorIdleTime(session));
 
-export const registerSensorPeak = (session) => {
-  const { status, isOnChest, isTapOfferDismissed } = session.sensor;
+export const advanceSensorIdleTime = (session, elapsedMs) => {
+  const isExpectingPeaks = isSampling(session) && session.phase === PHASES.compressions && session.aedGuide === null;
+  return isExpectingPeaks ? updateSensor(session, { idleMs: session.sensor.idleMs + elapsedMs }) : session;
+};
 
-  // A peak re-enables a dismissed offer, unless the sensor is slow: that offer would reappear immediately.
-  const next = updateSensor(session, { idleMs: 0, isTapOfferDismissed: isTapOfferDismissed && status !== 'ok' });
-
-  // Putting the phone down causes one peak, so only a second one shows that compressions have begun.
-  const isFirstRun = !isOnChest && isSameRun(session.totals.lastCompressionMs, session.offsetMs);
-  return isFirstRun ? showStep(updateSensor(next, { isOnChest: true }), PUSH_STEP_INDEX) : next;
+/** A compression re-enables a dismissed offer, unless the sensor is slow: that offer would reappear immediately. */
+export const registerSensorCompression = (session) => {
+  const isTapOfferDismissed = session.sensor.isTapOfferDismissed && session.sensor.status !== SENSOR_STATUSES.ok;
+  return updateSensor(session, { idleMs: 0, isOnChest: true, isTapOfferDismissed });
 };
 
 export const setSensorStatus = (session, status) =>
-  updateSensor(session, { status, idleMs: status === 'stopped' ? 0 : session.sensor.idleMs });
+  updateSensor(session, { status, idleMs: status === SENSOR_STATUSES.stopped ? 0 : session.sensor.idleMs });
 
 export const dismissTapOffer = (session) => updateSensor(session, { isTapOfferDismissed: true });

@@ -1,50 +1,52 @@
 import { BEAT_INTERVAL_MS, getBeatPhaseMs } from '../beat';
-import { expireRateWindow } from '../rate';
-import { advanceAedGuide } from './aedGuide';
-import { advanceBreathBreak } from './cycles';
-import { recordBeat } from './input';
-import { advanceNarration, getStepIndex, showStep } from './narration';
-import { isPaused, isRunning, isStandingClear } from './phase';
-import { advanceSensorIdleTime, resetSensorIdleTime } from './sensor';
+import { hasActivityTimedOut } from './activity';
+import { advanceClocks } from './clocks';
+import { advanceCoaching } from './coaching';
+import { addBeatToCycle } from './cycles';
+import { isDrillComplete } from './drills';
+import { skipInterruption } from './interruption';
+import { endSession, endUnattendedSession } from './lifecycle';
+import { isInProgress, isPaused } from './phase';
+import { advanceSensorIdleTime } from './sensor';
+import { advanceSteps } from './steps';
 
-/** A longer interval between two updates means that timers were suspended, as they are in the background. */
-const MAX_UPDATE_INTERVAL_MS = 1000;
+/** A longer interval between two updates means that the app was suspended. */
+const MAX_UPDATE_INTERVAL_MS = 3000;
 
 /** A smaller difference from the audio track is measurement jitter. */
 const MAX_PHASE_ERROR_MS = 30;
 
 const getNextBeatMs = (session) => Math.round(session.beatOriginMs + session.nextBeatIndex * BEAT_INTERVAL_MS);
 
-const advanceTimers = (session, offsetMs) => {
+const advanceObservedTime = (session, offsetMs) => {
   const elapsedMs = offsetMs - session.offsetMs;
   if (elapsedMs <= 0) return session;
 
-  let next = advanceSensorIdleTime({ ...session, offsetMs, rateWindow: expireRateWindow(session.rateWindow, offsetMs) }, elapsedMs);
-  if (isPaused(session)) return { ...next, pauseMs: next.pauseMs + elapsedMs };
+  const timedSession = advanceClocks(session, elapsedMs);
+  if (isPaused(session)) return timedSession;
 
-  next = advanceAedGuide({ ...next, activeMs: next.activeMs + elapsedMs }, elapsedMs);
-  if (isStandingClear(session)) return next;
-
-  next = advanceBreathBreak({ ...next, roundMs: next.roundMs + elapsedMs }, elapsedMs);
-  return advanceNarration(next, elapsedMs);
+  const sensedSession = advanceSensorIdleTime(timedSession, elapsedMs);
+  const steppedSession = advanceSteps(sensedSession, elapsedMs);
+  return advanceCoaching(steppedSession);
 };
 
-/** Nothing was counted, sensed or shown during a suspension, so it adds no counts or sensor idle time, and skips no opening step. */
-const skipSuspension = (session, offsetMs) => {
-  const nextBeatIndex = Math.floor((offsetMs - session.beatOriginMs) / BEAT_INTERVAL_MS) + 1;
-  return { ...showStep(resetSensorIdleTime(advanceTimers(session, offsetMs)), getStepIndex(session)), nextBeatIndex };
+const advanceThroughBeats = (session, offsetMs) => {
+  let currentSession = session;
+  while (getNextBeatMs(currentSession) <= offsetMs) {
+    const beatSession = advanceObservedTime(currentSession, getNextBeatMs(currentSession));
+    currentSession = addBeatToCycle({ ...beatSession, nextBeatIndex: beatSession.nextBeatIndex + 1 });
+  }
+  return advanceObservedTime(currentSession, offsetMs);
 };
 
 /** Applies every beat and deadline up to `offsetMs`. All other session rules act at the offset that this function reached. */
 export const advanceSession = (session, offsetMs) => {
-  if (!isRunning(session)) return session;
-  if (offsetMs - session.offsetMs > MAX_UPDATE_INTERVAL_MS) return skipSuspension(session, offsetMs);
+  if (!isInProgress(session)) return session;
+  if (offsetMs - session.offsetMs > MAX_UPDATE_INTERVAL_MS) return skipInterruption(session, offsetMs);
 
-  let next = session;
-  while (getNextBeatMs(next) <= offsetMs) {
-    next = { ...recordBeat(advanceTimers(next, getNextBeatMs(next))), nextBeatIndex: next.nextBeatIndex + 1 };
-  }
-  return advanceTimers(next, offsetMs);
+  const currentSession = advanceThroughBeats(session, offsetMs);
+  if (isDrillComplete(currentSession)) return endSession(currentSession);
+  return hasActivityTimedOut(currentSession) ? endUnattendedSession(currentSession) : currentSession;
 };
 
 /** Shifts the beats by at most half an interval to match the audio track, so that no beat is repeated or skipped. */

@@ -1,4 +1,3 @@
-import { isLiveSession } from '../../domain/session/validation';
 import { createSerialQueue } from '../../helpers/async';
 import { decodeEvents, encodeEvents } from './eventCodec';
 
@@ -32,13 +31,14 @@ export const createCheckpointRepository = ({ diagnostics, storage }) => {
 
   /** An unreadable chunk loses only its own events, because the totals are in the head. */
   const readCheckpoint = async (headKey) => {
-    const { state, chunkCount, openChunk } = await storage.readValue(headKey);
-    const chunks = await storage.readValues(listChunkKeys(state.id, chunkCount));
-    const eventLog = { closedChunks: chunks.map((chunk) => decodeEvents(chunk) ?? []), openChunk: decodeEvents(openChunk) ?? [] };
-    const session = { ...state, eventLog };
-    if (!isLiveSession(session)) throw new Error(`The value of ${headKey} is not a live session`);
-    writtenChunkCounts.set(session.id, chunkCount);
-    return session;
+    const { status, data: head, error } = await storage.readEntry(headKey);
+    if (head === null) throw new Error(`The value of ${headKey} has the status ${status}`, { cause: error });
+
+    const { state, chunkCount, openChunk } = head;
+    const chunkEntries = await storage.readEntries(listChunkKeys(state.id, chunkCount));
+    const closedChunks = chunkEntries.map(({ data }) => decodeEvents(data ?? []));
+    writtenChunkCounts.set(state.id, chunkCount);
+    return { ...state, eventLog: { closedChunks, openChunk: decodeEvents(openChunk) } };
   };
 
   return {

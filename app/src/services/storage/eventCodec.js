@@ -1,13 +1,23 @@
-// The index of a type is its stored code. Append new types; never reorder.
-const EVENT_TYPES = ['compression', 'cycle_end', 'breaths_done', 'pause', 'resume', 'aed_arrived', 'aed_analyse', 'shock', 'end'];
+import { z } from 'zod';
 
-const isEncodedEvent = (tuple) => Array.isArray(tuple) && Number.isFinite(tuple[0]) && EVENT_TYPES[tuple[1]] !== undefined;
+// These types are stored as their index, so the list never changes. Every other type is stored by name.
+const INDEXED_TYPES = ['compression', 'cycle_end', 'breaths_done', 'pause', 'resume', 'aed_arrived', 'aed_analyse', 'shock', 'end'];
 
-/** Encodes each event as `[at, typeCode, value]`. */
-export const encodeEvents = (events) => events.map(({ at, type, value }) => [at, EVENT_TYPES.indexOf(type), value]);
+const storedTypeSchema = z.union([z.int().min(0).lt(INDEXED_TYPES.length), z.string()]);
 
-/** Returns null if `tuples` is not the output of `encodeEvents`. */
-export const decodeEvents = (tuples) =>
-  Array.isArray(tuples) && tuples.every(isEncodedEvent)
-    ? tuples.map(([at, typeCode, value]) => ({ at, type: EVENT_TYPES[typeCode], value }))
-    : null;
+export const encodedEventsSchema = z.array(z.tuple([z.number(), storedTypeSchema, z.number().nullable(), z.looseObject({}).optional()]));
+
+const encodeEvent = ({ at, type, value, ...otherFields }) => {
+  const storedType = INDEXED_TYPES.includes(type) ? INDEXED_TYPES.indexOf(type) : type;
+  return Object.keys(otherFields).length === 0 ? [at, storedType, value] : [at, storedType, value, otherFields];
+};
+
+const decodeEvent = ([at, storedType, value, otherFields]) => {
+  const type = typeof storedType === 'number' ? INDEXED_TYPES[storedType] : storedType;
+  return { at, type, value, ...otherFields };
+};
+
+/** Encodes each event as `[at, type, value]`, followed by an object of its other fields if it has any. */
+export const encodeEvents = (events) => events.map(encodeEvent);
+
+export const decodeEvents = (tuples) => tuples.map(decodeEvent);

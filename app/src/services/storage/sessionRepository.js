@@ -1,4 +1,3 @@
-import { isSessionRecord } from '../../domain/sessionRecord';
 import { createSerialQueue } from '../../helpers/async';
 import { decodeEvents, encodeEvents } from './eventCodec';
 
@@ -8,11 +7,6 @@ const EVENTS_PREFIX = 'events:';
 /** Returns the store of saved sessions. Its operations run one at a time, so `changeSession` is an atomic read-modify-write. */
 export const createSessionRepository = ({ storage }) => {
   const runExclusive = createSerialQueue();
-
-  const readRecord = async (id) => {
-    const value = await storage.readValue(RECORD_PREFIX + id);
-    return isSessionRecord(value) ? value : null;
-  };
 
   // In both functions, the order ensures that an interrupted write never leaves a visible record without its events.
   const writeSession = async ({ record, events }) => {
@@ -30,13 +24,18 @@ export const createSessionRepository = ({ storage }) => {
     /** Resolves with `{ records, unreadableCount }`. Tombstones are included, and no events are read. */
     listRecords: () =>
       runExclusive(async () => {
-        const values = await storage.readValues(await storage.listKeys(RECORD_PREFIX));
-        const records = values.filter(isSessionRecord);
-        return { records, unreadableCount: values.length - records.length };
+        const keys = await storage.listKeys(RECORD_PREFIX);
+        const entries = await storage.readEntries(keys);
+        const records = entries.map((entry) => entry.data).filter(Boolean);
+        return { records, unreadableCount: keys.length - records.length };
       }),
 
     /** Resolves with null if the events are missing or unreadable. */
-    readEvents: (id) => runExclusive(async () => decodeEvents(await storage.readValue(EVENTS_PREFIX + id))),
+    readEvents: (id) =>
+      runExclusive(async () => {
+        const { data } = await storage.readEntry(EVENTS_PREFIX + id);
+        return data && decodeEvents(data);
+      }),
 
     /**
      * Calls `getChange` with the stored record or null, and applies its result: null changes nothing, `{ record: null }` removes the
@@ -44,9 +43,11 @@ export const createSessionRepository = ({ storage }) => {
      */
     changeSession: (id, getChange) =>
       runExclusive(async () => {
-        const storedRecord = await readRecord(id);
+        const { data: storedRecord } = await storage.readEntry(RECORD_PREFIX + id);
         const change = getChange(storedRecord);
         if (change === null) return storedRecord;
+        // The events are written first, so a record of a newer format must be detected before that.
+        await storage.assertWritable(RECORD_PREFIX + id);
         await (change.record === null ? removeSession(id) : writeSession(change));
         return change.record;
       }),

@@ -50,5 +50,5 @@ export const createLinePlayer = ({ clipPlayer, diagnostics, speech }) => {
     return () => (stopClip ? stopClip() : cancelUtterance());
   };
 
-  return { playLine: ({ source, ...playback }) => (source === 'speech' && isSpeechAvailable ? playSpeech(playback) : playClip(playback)) };
+  return { playLine: ({ prefersClip, ...playback }) => (!prefersClip && isSpeechAvailable ? playSpeech(playback) : playClip(playback)) };
 };

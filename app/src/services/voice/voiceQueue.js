@@ -4,7 +4,9 @@ const TIMEOUT_PER_CHARACTER_MS = 90;
 
 export const getLineTimeoutMs = ({ line, rate }) => BASE_TIMEOUT_MS + (line.speech.length * TIMEOUT_PER_CHARACTER_MS) / rate;
 
-/** Returns the app's only voice. It plays one cue at a time, and a cue interrupts and drops all cues of a lower priority. */
+const compareByPriority = (first, second) => second.priority - first.priority;
+
+/** Returns the app's only voice. It plays one cue at a time, highest priority first. */
 export const createVoiceQueue = ({ playLine }) => {
   let pendingCues = [];
   let currentPlayback = null;
@@ -18,7 +20,7 @@ export const createVoiceQueue = ({ playLine }) => {
 
   const playNextCue = () => {
     if (currentPlayback || pendingCues.length === 0) return;
-    const cue = pendingCues.shift();
+    const cue = pendingCues.sort(compareByPriority).shift();
     const onEnd = () => {
       if (currentPlayback?.cue !== cue) return;
       stopCurrentCue();
@@ -28,17 +30,16 @@ export const createVoiceQueue = ({ playLine }) => {
   };
 
   return {
-    enqueueCue(cue, rate) {
-      pendingCues = [...pendingCues.filter((pendingCue) => pendingCue.priority >= cue.priority), { ...cue, rate }];
-      if (currentPlayback && currentPlayback.cue.priority < cue.priority) stopCurrentCue();
-      playNextCue();
-    },
+    /** Cancels `staleCues` and queues `startedCues`. These interrupt a cue of lower priority, which is queued again if it is essential. */
+    updateCues({ startedCues, staleCues, rate }) {
+      const isStale = ({ key }) => staleCues.some((cue) => cue.key === key);
+      const currentCue = currentPlayback?.cue;
+      const isInterrupted = currentCue && startedCues.some((cue) => cue.priority > currentCue.priority);
 
-    /** Stops or dequeues every cue that has the key of one of `cues`. */
-    cancelCues(cues) {
-      const isCancelled = ({ key }) => cues.some((cue) => cue.key === key);
-      pendingCues = pendingCues.filter((pendingCue) => !isCancelled(pendingCue));
-      if (currentPlayback && isCancelled(currentPlayback.cue)) stopCurrentCue();
+      if (isInterrupted && currentCue.isEssential) pendingCues.push(currentCue);
+      if (isInterrupted || (currentCue && isStale(currentCue))) stopCurrentCue();
+
+      pendingCues = [...pendingCues.filter((cue) => !isStale(cue)), ...startedCues.map((cue) => ({ ...cue, rate }))];
       playNextCue();
     },
   };

@@ -1,14 +1,14 @@
 import { createSerialQueue } from '../../helpers/async';
 import { selectIsHydrated } from '../lifecycleSlice';
 import { createChangeListener } from '../listenerOptions';
-import { selectIsSessionRunning } from '../live/liveSlice';
+import { selectIsSessionInProgress } from '../live/liveSlice';
 import { selectIsSignedIn } from './accountSlice';
 import { requestBackup } from './backupSlice';
 import { runBackup } from './backupThunks';
 
 const RETRY_DELAYS_MS = [30000, 120000, 600000];
 
-const selectIsBackupAllowed = (state) => selectIsSignedIn(state) && !selectIsSessionRunning(state);
+const selectIsBackupAllowed = (state) => selectIsSignedIn(state) && !selectIsSessionInProgress(state);
 
 export const addBackupListeners = (startListening, { diagnostics, tokenStore }) => {
   const runExclusive = createSerialQueue();

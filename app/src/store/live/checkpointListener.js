@@ -1,7 +1,7 @@
 import { shouldWriteCheckpoint } from '../../domain/session/checkpoint';
 import { setForeground } from '../lifecycleSlice';
 import { createChangeListener } from '../listenerOptions';
-import { selectIsSessionRunning, selectLiveSession } from './liveSlice';
+import { selectIsSessionInProgress, selectLiveSession } from './liveSlice';
 
 export const addCheckpointListener = (startListening, { checkpointRepository, diagnostics }) => {
   let checkpointedSession = null;
@@ -21,7 +21,7 @@ export const addCheckpointListener = (startListening, { checkpointRepository, di
   startListening({
     actionCreator: setForeground,
     effect: ({ payload: isForeground }, { getState }) => {
-      if (!isForeground && selectIsSessionRunning(getState())) writeCheckpoint(selectLiveSession(getState()));
+      if (!isForeground && selectIsSessionInProgress(getState())) writeCheckpoint(selectLiveSession(getState()));
     },
   });
 };

@@ -1,40 +1,34 @@
+import { INPUT_MODES, SENSOR_STATUSES } from '../../config/sessionModel';
 import { isAcceptingInput } from '../../domain/session/input';
 import { selectIsForeground } from '../lifecycleSlice';
 import { createTaskListener } from '../listenerOptions';
-import { liveActions, selectIsSessionRunning, selectLiveSession } from './liveSlice';
+import { liveActions, selectIsSessionInProgress, selectLiveSession } from './liveSlice';
 
-const CLOCK_INTERVAL_MS = 100;
+const selectIsAcceptingInput = (state, inputMode) =>
+  selectIsSessionInProgress(state) && isAcceptingInput(selectLiveSession(state), inputMode);
 
-const selectIsAcceptingInput = (state, source) => selectIsSessionRunning(state) && isAcceptingInput(selectLiveSession(state), source);
-
-const selectIsSensorNeeded = (state) => selectIsForeground(state) && selectIsAcceptingInput(state, 'sensor');
+const selectIsSensorNeeded = (state) => selectIsForeground(state) && selectIsAcceptingInput(state, INPUT_MODES.sensor);
 
 export const addInputListeners = (startListening, { compressionSensor, diagnostics, haptics }) => {
   startListening(
-    createTaskListener(selectIsSessionRunning, (dispatch) => {
-      const timer = setInterval(() => dispatch(liveActions.advanceClock()), CLOCK_INTERVAL_MS);
-      return () => clearInterval(timer);
-    })
-  );
-
-  startListening(
     createTaskListener(selectIsSensorNeeded, (dispatch) => {
       const setStatus = (status) => dispatch(liveActions.setSensorStatus(status));
+      setStatus(SENSOR_STATUSES.ok);
       const stopSensor = compressionSensor.start({
-        onCompression: () => dispatch(liveActions.recordCompression('sensor')),
+        onCompressions: (agesMs) => dispatch(liveActions.recordSensorCompressions(agesMs)),
+        onCandidate: () => dispatch(liveActions.postponeTapOffer()),
         onStatus: setStatus,
       });
-      setStatus('ok');
       return () => {
         stopSensor();
-        setStatus('stopped');
+        setStatus(SENSOR_STATUSES.stopped);
       };
     })
   );
 
   // Tap mode only: in sensor mode the accelerometer would register the vibration.
   startListening({
-    predicate: (action, state) => liveActions.recordCompression.match(action) && selectIsAcceptingInput(state, 'tap'),
+    predicate: (action, state) => liveActions.recordTap.match(action) && selectIsAcceptingInput(state, INPUT_MODES.tap),
     effect: () => diagnostics.captureErrors('haptics_failed', haptics.playPulse),
   });
 };

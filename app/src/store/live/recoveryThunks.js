@@ -1,11 +1,11 @@
-import { resumeAfterInterruption } from '../../domain/session/checkpoint';
-import { endSession, shouldDiscardSession } from '../../domain/session/lifecycle';
-import { isRunning } from '../../domain/session/phase';
+import { resumeAfterInterruption } from '../../domain/session/interruption';
+import { endAtLastObservation, shouldDiscardSession } from '../../domain/session/lifecycle';
+import { isInProgress } from '../../domain/session/phase';
 import { liveActions, selectInterruptedSession, selectLiveSession } from './liveSlice';
-import { discardSession, saveSessionInBackground } from './liveThunks';
+import { discardSession, saveSessionInBackground } from './saveThunks';
 
-const archiveSession = (session) =>
-  shouldDiscardSession(session) ? discardSession(session) : saveSessionInBackground(endSession(session));
+const saveOrDiscardSession = (session) =>
+  shouldDiscardSession(session) ? discardSession(session) : saveSessionInBackground(endAtLastObservation(session));
 
 const compareByStartTime = (first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt);
 
@@ -13,11 +13,13 @@ const compareByStartTime = (first, second) => Date.parse(first.startedAt) - Date
 export const recoverSessions =
   () =>
   async (dispatch, getState, { checkpointRepository, diagnostics }) => {
-    const sessions = (await diagnostics.captureErrors('checkpoint_read_failed', checkpointRepository.listCheckpoints)) ?? [];
-    const offeredSession = selectLiveSession(getState()) ? undefined : sessions.sort(compareByStartTime).findLast(isRunning);
+    const checkpointedSessions = (await diagnostics.captureErrors('checkpoint_read_failed', checkpointRepository.listCheckpoints)) ?? [];
+    const liveSession = selectLiveSession(getState());
+    const sessions = checkpointedSessions.filter((session) => session.id !== liveSession?.id).sort(compareByStartTime);
+    const offeredSession = liveSession ? undefined : sessions.findLast(isInProgress);
 
     if (offeredSession) dispatch(liveActions.setInterruptedSession(offeredSession));
-    sessions.filter((session) => session !== offeredSession).forEach((session) => dispatch(archiveSession(session)));
+    sessions.filter((session) => session !== offeredSession).forEach((session) => dispatch(saveOrDiscardSession(session)));
   };
 
 /** Returns a thunk that withdraws the offer and dispatches `createAction(interruptedSession)`. */
@@ -33,7 +35,7 @@ export const resumeInterruptedSession = () =>
 
 export const endInterruptedSession = () =>
   resolveInterruptedSession((session) =>
-    shouldDiscardSession(session) ? discardSession(session) : liveActions.loadSession(endSession(session))
+    shouldDiscardSession(session) ? discardSession(session) : liveActions.loadSession(endAtLastObservation(session))
   );
 
-export const archiveInterruptedSession = () => resolveInterruptedSession(archiveSession);
+export const saveInterruptedSession = () => resolveInterruptedSession(saveOrDiscardSession);

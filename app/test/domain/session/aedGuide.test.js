@@ -1,99 +1,87 @@
-import { AED_STEP_INDEXES } from '../../../src/config/aedSteps';
+import { registerTouch } from '../../../src/domain/session/activity';
 import {
   closeAedGuide,
   getAedStep,
-  getRestartPromptCount,
+  moveAedStep,
   openAedGuide,
-  recordShockDecision,
-  registerAedGuideTouch,
-  showAedStep,
+  pushWhileCharging,
+  registerAed,
+  startAnalysis,
 } from '../../../src/domain/session/aedGuide';
-import { resumeAfterInterruption } from '../../../src/domain/session/checkpoint';
-import { listEvents } from '../../../src/domain/session/eventLog';
-import { pauseSession } from '../../../src/domain/session/lifecycle';
-import { isStandingClear } from '../../../src/domain/session/phase';
-import { isAnalysisDue, isSwapDue, setRescuers } from '../../../src/domain/session/rounds';
-import { isAwaitingPlacement } from '../../../src/domain/session/sensor';
-import { START_TIME_MS } from '../../support/clock';
-import { addCompressions, applyRule, buildSession, elapseTime } from '../../support/liveSession';
+import { pauseSession, resumeSession } from '../../../src/domain/session/pause';
+import { isAnalysisDue } from '../../../src/domain/session/rounds';
+import { addCompressions, applyRule, buildSession, elapseTime, getCard, listCueOffsets, listCueTexts } from '../../support/liveSession';
 
-const STAND_CLEAR = applyRule(showAedStep, AED_STEP_INDEXES.standClear);
-const SHOW_PADS = applyRule(showAedStep, AED_STEP_INDEXES.pads);
-const SHOW_SHOCK = applyRule(showAedStep, AED_STEP_INDEXES.shock);
-const DELIVER_SHOCK = applyRule(recordShockDecision, { isShockDelivered: true });
+const NEXT = applyRule(moveAedStep, 1);
+const BACK = applyRule(moveAedStep, -1);
 
 it.each([
-  ['opening the guide twice', [closeAedGuide, openAedGuide], []],
-  ['going back from "stand clear"', [STAND_CLEAR, SHOW_PADS], []],
-  ['closing from "stand clear"', [STAND_CLEAR, closeAedGuide], []],
-  ['visiting the analysis twice', [SHOW_SHOCK, STAND_CLEAR, SHOW_SHOCK], ['aed_analyse']],
-  ['two analyses with CPR between them', [SHOW_SHOCK, SHOW_PADS, elapseTime(120000), SHOW_SHOCK], ['aed_analyse', 'aed_analyse']],
-  ['"No shock advised"', [SHOW_SHOCK, applyRule(recordShockDecision, { isShockDelivered: false })], ['aed_analyse']],
-  ['a double tap on "Shock delivered"', [SHOW_SHOCK, DELIVER_SHOCK, DELIVER_SHOCK], ['aed_analyse', 'shock']],
-  ['compressions while standing clear', [STAND_CLEAR, addCompressions(3)], []],
-])('logs the events of %s', (_description, steps, expectedTypes) => {
-  const session = buildSession([openAedGuide, ...steps]);
-
-  expect(listEvents(session).map(({ type }) => type)).toEqual(['aed_arrived', ...expectedTypes]);
+  ['59.9 s at step 1', [openAedGuide, elapseTime(59900)], 'power'],
+  ['60 s at step 1', [openAedGuide, elapseTime(60000)], undefined],
+  ['60 s with a touch in between', [openAedGuide, elapseTime(30000), registerTouch, elapseTime(30000)], 'power'],
+  ['4.5 s of standing clear', [startAnalysis, elapseTime(4500)], 'analyze'],
+  ['39.9 s of standing clear', [startAnalysis, elapseTime(39900)], 'shock'],
+  ['40 s of standing clear', [startAnalysis, elapseTime(40000)], undefined],
+  ['a swipe past the shock step', [startAnalysis, NEXT, NEXT, NEXT], 'shock'],
+])('shows the expected step after %s', (_description, steps, expectedStepId) => {
+  expect(getAedStep(buildSession(steps))?.id).toBe(expectedStepId);
 });
 
-it('does not pass the shock step without a decision', () => {
-  expect(getAedStep(buildSession([openAedGuide, applyRule(showAedStep, AED_STEP_INDEXES.resume)])).id).toBe('shock');
+it('says at the pads step to stand clear when the AED says so', () => {
+  expect(listCueTexts([openAedGuide, NEXT, NEXT])).toContain('Stand clear when the AED says so.');
 });
 
-it('closes its last step after 10 s', () => {
-  expect(buildSession([openAedGuide, SHOW_SHOCK, DELIVER_SHOCK, elapseTime(10000)]).aedGuide).toBeNull();
+it('says every 10 s from the shock step to push when the AED says so', () => {
+  expect(listCueOffsets(/^Push again when/, [startAnalysis, elapseTime(45000)])).toEqual([20000, 30000]);
 });
 
-it('says to leave the pads on when it is reopened after an analysis', () => {
-  expect(getAedStep(buildSession([openAedGuide, SHOW_SHOCK, closeAedGuide, openAedGuide])).text).toBe('Leave the pads on');
+it('says to lift the phone at every stand-clear step in sensor mode', () => {
+  expect(listCueOffsets(/^Lift the phone/, [startAnalysis, elapseTime(12000)], { inputMode: 'sensor' })).toEqual([0, 4500, 10000]);
 });
 
-it('asks for the phone to be put back after an analysis in sensor mode', () => {
-  expect(isAwaitingPlacement(buildSession([addCompressions(5), openAedGuide, SHOW_SHOCK, DELIVER_SHOCK], { inputMode: 'sensor' }))).toBe(
-    true
-  );
+it('tells two rescuers to swap at an analysis', () => {
+  expect(listCueTexts([startAnalysis], { rescuers: 2 })).toContain('Swap if you can');
 });
 
 it.each([
-  [10000, true],
-  [31000, false],
-])('after a force-quit of %i ms, restores standing clear: %s', (gapMs, expected) => {
-  expect(isStandingClear(resumeAfterInterruption(buildSession([openAedGuide, STAND_CLEAR]), START_TIME_MS + gapMs))).toBe(expected);
+  ['closing the guide at "Stand clear"', [startAnalysis, closeAedGuide], {}, 0],
+  ['going back to the pads and forward again', [startAnalysis, NEXT, BACK, BACK, NEXT, NEXT], {}, 1],
+  ['two timeouts', [startAnalysis, elapseTime(41000), startAnalysis, elapseTime(41000)], {}, 2],
+  ['pushing while charging', [startAnalysis, pushWhileCharging, elapseTime(8000), startAnalysis], { viewMode: 'pro' }, 1],
+  [
+    'pushing for a whole round after charging',
+    [startAnalysis, pushWhileCharging, elapseTime(120000), startAnalysis],
+    { viewMode: 'pro' },
+    2,
+  ],
+])('counts the analyses after %s', (_description, steps, options, expectedCount) => {
+  expect(buildSession(steps, options).totals.analysisCount).toBe(expectedCount);
 });
 
-it('postpones the restart prompt after a touch', () => {
-  const session = buildSession([openAedGuide, STAND_CLEAR, elapseTime(20000), registerAedGuideTouch, elapseTime(29000)]);
-
-  expect(getRestartPromptCount(session)).toBe(0);
-});
-
-describe('an analysis', () => {
+describe('the analysis reminder', () => {
   it.each([
-    ['2 minutes since arrival', [openAedGuide, elapseTime(120000)]],
-    ['2 minutes that include a breath break', [openAedGuide, addCompressions(30, 500), elapseTime(105000)]],
-    ['2 minutes since the last decision', [openAedGuide, SHOW_SHOCK, DELIVER_SHOCK, elapseTime(120000)]],
-  ])('is due after %s', (_description, steps) => {
-    expect(isAnalysisDue(buildSession(steps))).toBe(true);
+    ['2 minutes without an AED', [elapseTime(120000)], false],
+    ['119.9 s with an AED', [elapseTime(30000), registerAed, elapseTime(119900)], false],
+    ['2 minutes with an AED', [elapseTime(30000), registerAed, elapseTime(120000)], true],
+    ['2 minutes that include a pause', [registerAed, pauseSession, elapseTime(60000), resumeSession, elapseTime(60000)], false],
+    ['an analysis', [registerAed, elapseTime(120000), startAnalysis, elapseTime(40000)], false],
+  ])('is due or not after %s', (_description, steps, expected) => {
+    expect(isAnalysisDue(buildSession(steps))).toBe(expected);
   });
 
   it.each([
-    ['2 minutes without an AED', [elapseTime(120000)]],
-    ['2 minutes that began before arrival', [elapseTime(60000), openAedGuide, elapseTime(119900)]],
-    ['2 paused minutes', [openAedGuide, pauseSession, elapseTime(120000)]],
-    ['2 minutes of standing clear', [openAedGuide, STAND_CLEAR, elapseTime(120000), SHOW_PADS]],
-    ['an analysis', [openAedGuide, elapseTime(120000), SHOW_SHOCK, DELIVER_SHOCK]],
-  ])('is not due after %s', (_description, steps) => {
-    expect(isAnalysisDue(buildSession(steps))).toBe(false);
+    [149900, 'Let AED analyse'],
+    [150000, 'Push hard and fast'],
+    [240000, 'Let AED analyse'],
+  ])('leaves, at %i ms, the card with "%s"', (elapsedMs, expectedText) => {
+    expect(getCard(buildSession([registerAed, elapseTime(elapsedMs)])).text).toBe(expectedText);
   });
-});
 
-it.each([
-  ['two rescuers at 4 minutes', 2, [elapseTime(240000)], true],
-  ['two rescuers at 3 minutes', 2, [elapseTime(180000)], false],
-  ['one rescuer', 1, [elapseTime(120000)], false],
-  ['two rescuers with an AED', 2, [openAedGuide, elapseTime(120000)], false],
-  ['a second rescuer who has just arrived', 1, [elapseTime(119000), applyRule(setRescuers, 2), elapseTime(1000)], false],
-])('decides whether a swap is due for %s', (_description, rescuers, steps, expected) => {
-  expect(isSwapDue(buildSession(steps, { rescuers }))).toBe(expected);
+  it('gives way to breaths', () => {
+    expect(getCard(buildSession([registerAed, elapseTime(110000), addCompressions(30)])).text).toBe('Give 2 breaths');
+  });
+
+  it('says to lift the phone in sensor mode', () => {
+    expect(getCard(buildSession([registerAed, elapseTime(120000)], { inputMode: 'sensor' })).detail).toMatch(/^Lift the phone/);
+  });
 });

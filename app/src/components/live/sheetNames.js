@@ -1,0 +1,1 @@
+export const SHEET_NAMES = { end: 'end', log: 'log', options: 'options' };

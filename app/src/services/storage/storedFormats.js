@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { settingsSchema } from '../../config/settings';
+import { recordSchema } from '../../domain/recordSchema';
+import { liveSessionSchema } from '../../domain/session/schema';
+import { encodedEventsSchema } from './eventCodec';
+import { migrateCheckpointToFormat2 } from './migrations/checkpointFormat2';
+
+export const FORMAT_VERSION = 2;
+
+const SYNC_STATES = ['local', 'pending', 'synced', 'failed'];
+
+/** The current schema of each kind of value. The kind is the part of a key before its first colon. */
+const SCHEMAS = {
+  settings: settingsSchema,
+  account: z.looseObject({ signedIn: z.boolean(), userId: z.string().nullable(), email: z.string().nullable() }),
+  session: recordSchema.pipe(z.looseObject({ syncState: z.enum(SYNC_STATES) })),
+  events: encodedEventsSchema,
+  checkpoint: z.looseObject({ state: liveSessionSchema, chunkCount: z.int(), openChunk: encodedEventsSchema }),
+  'checkpoint-events': encodedEventsSchema,
+};
+
+/** By format version and kind: the function that converts a value of the version before. A kind without an entry did not change. */
+const MIGRATIONS = {
+  2: {
+    settings: (settings) => (settings.defaultInput === 'metronome' ? { ...settings, defaultInput: 'tap' } : settings),
+    checkpoint: migrateCheckpointToFormat2,
+  },
+};
+
+const formatVersionSchema = z.int().min(1).max(FORMAT_VERSION);
+
+/** Returns `data`, which was stored under `key` in `formatVersion`, in the current format. Throws if it is invalid. */
+export const parseStoredData = (key, formatVersion, data) => {
+  const [kind] = key.split(':');
+  const storedVersion = formatVersionSchema.parse(formatVersion);
+
+  let migratedData = data;
+  for (let version = storedVersion + 1; version <= FORMAT_VERSION; version += 1) {
+    const migrateValue = MIGRATIONS[version][kind];
+    if (migrateValue) migratedData = migrateValue(migratedData);
+  }
+  return SCHEMAS[kind].parse(migratedData);
+};
