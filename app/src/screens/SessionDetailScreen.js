@@ -41,7 +41,8 @@ const SessionDetailScreen = ({ navigation, route }) => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
   useEffect(() => {
-    if (isDeleted && draftNote !== null) dispatch(showToast('The session was deleted, so the note was not saved.'));
+    if (isDeleted && draftNote !== null)
+      dispatch(showToast({ tone: 'warning', message: 'The session was deleted, so the note was not saved.' }));
   }, [dispatch, draftNote, isDeleted]);
 
   if (isDeleted) return <ScreenFrame />;
@@ -51,7 +52,7 @@ const SessionDetailScreen = ({ navigation, route }) => {
       setDraftNote((latestDraft) => (latestDraft === draftNote ? null : latestDraft));
       onSaved();
     } else {
-      dispatch(showToast('Could not save the note. Free some space on this phone and try again.'));
+      dispatch(showToast({ tone: 'warning', message: 'Could not save the note. Free some space on this phone and try again.' }));
     }
   };
 

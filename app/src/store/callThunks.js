@@ -1,3 +1,4 @@
+import { createCallFailedToast } from '../config/toasts';
 import { recordCallPress } from './callSlice';
 import { showToast } from './toastSlice';
 
@@ -6,9 +7,9 @@ export const callNumber =
   async (dispatch, _getState, { diagnostics, linking }) => {
     dispatch(recordCallPress());
     try {
-      await linking.openDialler(number);
+      await linking.openDialer(number);
     } catch (error) {
       diagnostics.reportError('dialler_failed', error);
-      dispatch(showToast(`The call did not start. Dial ${number} by hand.`));
+      dispatch(showToast(createCallFailedToast(number)));
     }
   };

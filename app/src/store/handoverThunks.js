@@ -1,3 +1,4 @@
+import { TOASTS } from '../config/toasts';
 import { formatHandoverSummary } from '../domain/handoverSummary';
 import { showToast } from './toastSlice';
 
@@ -8,6 +9,6 @@ export const shareHandoverSummary =
       await shareSheet.shareText(formatHandoverSummary(record, events, dateFormatter));
     } catch (error) {
       diagnostics.reportError('share_failed', error);
-      dispatch(showToast('Could not open sharing. Please try again.'));
+      dispatch(showToast(TOASTS.shareFailed));
     }
   };

@@ -1,3 +1,4 @@
+import { TOASTS } from '../config/toasts';
 import { hydrateStore, selectHasReadFailed } from './lifecycleSlice';
 import { createChangeListener } from './listenerOptions';
 import { showToast } from './toastSlice';
@@ -18,7 +19,7 @@ export const addSettingsListeners = (startListening, { diagnostics, storage }) =
           await storage.writeValue(sliceName, getState()[sliceName]);
         } catch (error) {
           diagnostics.reportError('settings_write_failed', error);
-          dispatch(showToast('Could not save your settings. Free some space on this phone.'));
+          dispatch(showToast(TOASTS.settingsWriteFailed));
         }
       },
     })

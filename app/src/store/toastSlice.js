@@ -4,7 +4,8 @@ const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    showToast: (_state, { payload: message }) => ({ message }),
+    // The copy restarts the timer of a toast that is shown again.
+    showToast: (_state, { payload: toast }) => ({ ...toast }),
     hideToast: () => null,
   },
 });

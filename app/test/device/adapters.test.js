@@ -43,7 +43,7 @@ it('converts accelerometer timestamps to milliseconds', () => {
 });
 
 it('opens the dialler with the exact digits', () => {
-  device.linking.openDialler('000');
+  device.linking.openDialer('000');
 
   expect(openURL).toHaveBeenCalledWith('tel:000');
 });

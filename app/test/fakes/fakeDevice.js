@@ -45,7 +45,7 @@ export const createFakeDevice = ({ appVersion = '1.0.0', storageEntries, token =
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     keyValueStorage: createFakeStorage(storageEntries),
     lifecycle: createEmitter(),
-    linking: { openDialler: jest.fn(), openSystemSettings: jest.fn() },
+    linking: { openDialer: jest.fn(), openSystemSettings: jest.fn() },
     locale: createFakeLocale(countryOptions),
     location: createFakeLocation(countryOptions),
     logger: fakeLogger,

@@ -16,7 +16,7 @@ describe('Disclaimer', () => {
 
     await pressButton('Emergency right now? Call 15');
 
-    expect(device.linking.openDialler).toHaveBeenCalledWith('15');
+    expect(device.linking.openDialer).toHaveBeenCalledWith('15');
   });
 
   it('stays acknowledged after a relaunch', async () => {

@@ -16,7 +16,7 @@ it.each([
 
   await pressButton(buttonName);
 
-  expect(device.linking.openDialler).toHaveBeenCalledWith(expectedNumber);
+  expect(device.linking.openDialer).toHaveBeenCalledWith(expectedNumber);
 });
 
 it('says where no ambulance number is known', async () => {
@@ -30,7 +30,7 @@ it('dials the ambulance from Setup', async () => {
 
   await pressButtons('Start CPR', 'Call emergency now');
 
-  expect(device.linking.openDialler).toHaveBeenCalledWith('144');
+  expect(device.linking.openDialer).toHaveBeenCalledWith('144');
 });
 
 it('dials the ambulance from Live Session', async () => {
@@ -38,13 +38,13 @@ it('dials the ambulance from Live Session', async () => {
 
   await pressButton('Call 144');
 
-  expect(device.linking.openDialler).toHaveBeenCalledWith('144');
+  expect(device.linking.openDialer).toHaveBeenCalledWith('144');
 });
 
 it('shows the number to dial by hand if the dialler does not open', async () => {
   allowLoggedErrors('dialler_failed');
   const { device } = await launchSession();
-  device.linking.openDialler = throwSimulatedError;
+  device.linking.openDialer = throwSimulatedError;
 
   await pressButton('Call 15');
 
@@ -65,12 +65,12 @@ describe.each([
 
   it('asks before dialling', () => {
     expect(screen.getByText('Make a real call?')).toBeOnTheScreen();
-    expect(device.linking.openDialler).not.toHaveBeenCalled();
+    expect(device.linking.openDialer).not.toHaveBeenCalled();
   });
 
   it('dials after confirmation', async () => {
     await pressButton('Call 15');
 
-    expect(device.linking.openDialler).toHaveBeenCalledWith('15');
+    expect(device.linking.openDialer).toHaveBeenCalledWith('15');
   });
 });

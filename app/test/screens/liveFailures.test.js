@@ -106,7 +106,7 @@ describe('after a render error in a session', () => {
     allowLoggedErrors('render_failed');
     await pressButton('Call 15');
 
-    expect(phone.device.linking.openDialler).toHaveBeenCalledWith('15');
+    expect(phone.device.linking.openDialer).toHaveBeenCalledWith('15');
   });
 
   it('returns to the running session', async () => {

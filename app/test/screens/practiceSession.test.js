@@ -99,5 +99,5 @@ it('does not dial unasked from "Resume or end?"', async () => {
 
   await pressButton('Call 15');
 
-  expect(device.linking.openDialler).not.toHaveBeenCalled();
+  expect(device.linking.openDialer).not.toHaveBeenCalled();
 });

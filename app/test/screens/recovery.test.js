@@ -46,7 +46,7 @@ describe('"Resume or end?"', () => {
 
     await pressButton('Call 15');
 
-    expect(device.linking.openDialler).toHaveBeenCalledWith('15');
+    expect(device.linking.openDialer).toHaveBeenCalledWith('15');
   });
 
   it('opens Setup with "Start new CPR"', async () => {

@@ -68,7 +68,7 @@ describe('Voice speed', () => {
 
 describe('diagnostics', () => {
   const failCall = ({ device }, buttonName = 'Call Ambulance 15') => {
-    device.linking.openDialler = throwSimulatedError;
+    device.linking.openDialer = throwSimulatedError;
     return pressButton(buttonName);
   };
 

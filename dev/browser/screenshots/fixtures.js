@@ -29,15 +29,15 @@ class ScreenshotPage extends AppPage {
     return this.tapPad(tapCount, () => this.page.clock.fastForward(Math.round(60000 / ratePerMinute)));
   }
 
-  /** Makes a method of a service throw, or never settle if `behaviour` is 'hang'. */
-  breakService(serviceName, methodName, behaviour = 'throw') {
+  /** Makes a method of a service throw, or never settle if `behavior` is 'hang'. */
+  simulateServiceFailure(serviceName, methodName, behavior = 'throw') {
     const replaceMethod = (options) => {
       window.previewServices[options.serviceName][options.methodName] = () => {
-        if (options.behaviour === 'hang') return new Promise(() => {});
+        if (options.behavior === 'hang') return new Promise(() => {});
         throw new Error(`Simulated failure of ${options.methodName}`);
       };
     };
-    return this.page.evaluate(replaceMethod, { serviceName, methodName, behaviour });
+    return this.page.evaluate(replaceMethod, { serviceName, methodName, behavior });
   }
 
   async capture(name) {

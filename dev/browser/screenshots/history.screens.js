@@ -59,7 +59,7 @@ test('unreadable record', async ({ app }) => {
 for (const [stateName, behaviour] of Object.entries({ loading: 'hang', error: 'throw' })) {
   test(stateName, async ({ app }) => {
     await app.launch();
-    await app.breakService('keyValueStorage', 'getAllKeys', behaviour);
+    await app.simulateServiceFailure('keyValueStorage', 'getAllKeys', behaviour);
     await app.press('History');
     await app.capture(`history-${stateName}`);
   });
@@ -67,7 +67,7 @@ for (const [stateName, behaviour] of Object.entries({ loading: 'hang', error: 't
 
 test('render error', async ({ app }) => {
   await app.launch({ storageEntries: STORAGE_ENTRIES });
-  await app.breakService('dateFormatter', 'formatMonth');
+  await app.simulateServiceFailure('dateFormatter', 'formatMonth');
   await app.press('History');
   await app.capture('start-render-error');
 });

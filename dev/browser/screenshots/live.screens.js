@@ -104,14 +104,14 @@ test('phone on chest', async ({ app, page }) => {
   await page.clock.runFor(7000);
   await app.capture('live-sensor');
   await app.press('Tap', 'radio');
-  await app.breakService('accelerometer', 'subscribe');
+  await app.simulateServiceFailure('accelerometer', 'subscribe');
   await app.press('Phone on chest', 'radio');
   await page.clock.runFor(2000);
   await app.capture('live-sensor-missing');
 });
 
 test('no sound', async ({ app, page }) => {
-  await app.breakService('beatPlayer', 'play');
+  await app.simulateServiceFailure('beatPlayer', 'play');
   await app.startSession();
   await page.clock.runFor(4500);
   await app.capture('live-no-sound');
@@ -131,7 +131,7 @@ test('summary', async ({ app, page }) => {
   await app.press('Delete');
   await app.capture('summary-delete-sheet');
   await app.press('Cancel');
-  await app.breakService('keyValueStorage', 'setItem');
+  await app.simulateServiceFailure('keyValueStorage', 'setItem');
   await app.press('Save');
   await app.capture('summary-save-failed');
 });

@@ -47,14 +47,14 @@ export class AppPage {
     await this.completeSetup(setup);
   }
 
-  async getPadCentre() {
+  async getPadCenter() {
     const { x, y, width, height } = await this.getControl('Compression pad').boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
   }
 
   /** Awaits `waitForTap(tapIndex)` before each tap. */
   async tapPad(tapCount, waitForTap) {
-    const { x, y } = await this.getPadCentre();
+    const { x, y } = await this.getPadCenter();
     for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
       await waitForTap?.(tapIndex);
       await this.page.touchscreen.tap(x, y);

@@ -30,13 +30,13 @@ test.describe('touch input', () => {
   });
 
   test('counts at touch-down', async ({ app }) => {
-    await dispatchTouch('touchStart', [await app.getPadCentre()]);
+    await dispatchTouch('touchStart', [await app.getPadCenter()]);
 
     await expect(app.getText('1 / 30')).toBeVisible();
   });
 
   test('counts a long press that slides off the pad once, and the next tap too', async ({ app, page }) => {
-    const { x, y } = await app.getPadCentre();
+    const { x, y } = await app.getPadCenter();
 
     await dispatchTouch('touchStart', [{ x, y }]);
     await page.waitForTimeout(800);
@@ -48,7 +48,7 @@ test.describe('touch input', () => {
   });
 
   test('counts a palm of three contacts once, and the next tap too', async ({ app }) => {
-    const { x, y } = await app.getPadCentre();
+    const { x, y } = await app.getPadCenter();
     const contacts = [0, 1, 2].map((id) => ({ id, x: x + 30 * id, y }));
 
     await dispatchTouch('touchStart', contacts);

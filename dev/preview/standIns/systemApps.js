@@ -8,7 +8,7 @@ const showNotice = async (text) => {
 
 // A desktop browser has no dialler, and could hand a tel: link to a paired phone that calls the real emergency number.
 export const linking = {
-  openDialler: (number) => showNotice(`A phone opens tel:${number}`),
+  openDialer: (number) => showNotice(`A phone opens tel:${number}`),
   openSystemSettings: () => showNotice('A phone opens its system settings'),
 };
 

@@ -13,9 +13,9 @@ const DeleteCloudDataSheet = ({ onClose }) => {
     setIsDeleting(true);
     try {
       await dispatch(deleteCloudData());
-      dispatch(showToast('Your cloud data is deleted. The sessions on this phone stay.'));
+      dispatch(showToast({ tone: 'success', message: 'Your cloud data is deleted. The sessions on this phone stay.' }));
     } catch (error) {
-      dispatch(showToast(`Could not delete your cloud data. ${getErrorMessage(error)}`));
+      dispatch(showToast({ tone: 'warning', message: `Could not delete your cloud data. ${getErrorMessage(error)}` }));
     }
     onClose();
   };

@@ -31,7 +31,7 @@ const Toast = () => {
   if (toast === null) return null;
   return (
     <View style={[styles.container, { top: insets.top + topOffset }]}>
-      <Notice tone="warning" message={toast.message} style={styles.notice} />
+      <Notice tone={toast.tone} message={toast.message} style={styles.notice} />
     </View>
   );
 };

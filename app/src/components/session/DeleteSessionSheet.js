@@ -18,7 +18,7 @@ const DeleteSessionSheet = ({ record, onClose }) => {
   const confirmDeletion = async () => {
     onClose();
     const isDeleted = await dispatch(deleteSession(record.id));
-    if (!isDeleted) dispatch(showToast('Could not delete this session. Please try again.'));
+    if (!isDeleted) dispatch(showToast({ tone: 'warning', message: 'Could not delete this session. Please try again.' }));
   };
 
   return (

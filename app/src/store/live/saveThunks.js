@@ -1,3 +1,4 @@
+import { TOASTS } from '../../config/toasts';
 import { addToHistory } from '../historyThunks';
 import { showToast } from '../toastSlice';
 import { liveActions } from './liveSlice';
@@ -25,7 +26,7 @@ export const saveSession = (session) => async (dispatch) => {
 export const saveSessionInBackground = (session) => async (dispatch) => {
   dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName: null }));
   if (await dispatch(saveSession(session))) return;
-  dispatch(showToast('Could not save the last session yet. We will keep trying.'));
+  dispatch(showToast(TOASTS.saveDelayed));
   const timer = setInterval(async () => {
     if (await dispatch(saveSession(session))) clearInterval(timer);
   }, SAVE_RETRY_INTERVAL_MS);
