@@ -28,6 +28,7 @@ export const createDateFormatter = (languageTag) => {
 
   return {
     formatDate,
+    formatTime,
     formatMonth: createFormatFunction('month'),
     formatPreciseTime: createFormatFunction('preciseTime'),
     formatDateTime: (time) => `${formatRelativeDay(time)}, ${formatTime(time)}`,
