@@ -124,7 +124,7 @@ describe('8. a session saved while signed in and offline', () => {
   it('is pending', async () => {
     await saveOffline();
 
-    expect(screen.getByText('Pending')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pending')).toBeOnTheScreen();
   });
 
   it('is synced within 1 minute of reconnecting, also during the 10 minute backoff', async () => {
@@ -134,7 +134,7 @@ describe('8. a session saved while signed in and offline', () => {
     backupApi.failure = null;
     await runAndSettle(device.network.emitReconnect);
 
-    expect(screen.getByText('Synced')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Synced')).toBeOnTheScreen();
   });
 });
 

@@ -150,7 +150,7 @@ describe('while signed in', () => {
 
     await pressButtons('Back up now', 'Back', 'Back', 'History');
 
-    expect(screen.getByText('Signed out')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Signed out')).toBeOnTheScreen();
   });
 
   it('marks the sessions of the previous account after another signs in', async () => {
@@ -160,7 +160,7 @@ describe('while signed in', () => {
 
     await pressButtons('Back', 'Back', 'History');
 
-    expect(screen.getByText('Other account')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Other account')).toBeOnTheScreen();
   });
 
   it('signs out while offline', async () => {
@@ -181,7 +181,7 @@ describe('while signed in', () => {
   it('keeps the sessions as local only after deleting all cloud data', async () => {
     await pressButtons('Delete all cloud data', 'Delete cloud data', 'Back', 'Back', 'History');
 
-    expect(screen.getByText('Local only')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Local only')).toBeOnTheScreen();
   });
 
   it('says when the cloud data could not be deleted', async () => {

@@ -33,7 +33,7 @@ test.beforeEach(async ({ app, browser, servers }) => {
   await firstPhone.tapPad(5);
   await firstPhone.endSession();
   await firstPhone.press('Save');
-  await firstPhone.getText('Synced').waitFor();
+  await firstPhone.getControl('Synced', 'img').waitFor();
 
   secondPhone = await launchSignedIn(new AppPage(await browser.newPage(), servers), email);
   await secondPhone.press('History');

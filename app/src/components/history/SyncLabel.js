@@ -6,23 +6,28 @@ import { selectAccount } from '../../store/backup/accountSlice';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-const SYNC_STYLES = {
+const STYLES_BY_STATUS = {
   local: { label: 'Local only', icon: 'smartphone', color: 'textMuted' },
   pending: { label: 'Pending', icon: 'upload-cloud', color: 'warning' },
   synced: { label: 'Synced', icon: 'cloud-check-outline', color: 'success' },
   signedOut: { label: 'Signed out', icon: 'cloud-off', color: 'textMuted' },
   otherAccount: { label: 'Other account', icon: 'user', color: 'textMuted' },
-  rejected: { label: 'Not backed up', icon: 'cloud-off', color: 'dangerText' },
+  rejected: { label: 'Not backed up', icon: 'cloud-off', color: 'dangerText', needsAttention: true },
 };
 
+/** The sync icon of `record`. Its label is visible only if the user has to act. */
 const SyncLabel = ({ record }) => {
-  const { label, icon, color } = SYNC_STYLES[useSelector((state) => getDisplayedSyncStatus(record, selectAccount(state)))];
+  const account = useSelector(selectAccount);
+  const { label, icon, color, needsAttention } = STYLES_BY_STATUS[getDisplayedSyncStatus(record, account)];
+
   return (
-    <View style={styles.label}>
-      <Icon name={icon} size={16} color={color} />
-      <AppText variant="caption" color={color}>
-        {label}
-      </AppText>
+    <View accessible role="img" aria-label={label} style={styles.label}>
+      {needsAttention && (
+        <AppText variant="caption" color={color}>
+          {label}
+        </AppText>
+      )}
+      <Icon name={icon} size={18} color={color} />
     </View>
   );
 };
