@@ -41,6 +41,8 @@ export const LIGHT_COLORS = {
   warningSoft: '#FFF3CF',
   info: '#1867A6',
   infoSoft: '#E3F1FC',
+  infoButton: '#FFFFFF',
+  disclaimerBanner: '#FFF3CF',
 };
 
 export const DARK_COLORS = {
@@ -66,6 +68,8 @@ export const DARK_COLORS = {
   warningSoft: '#382B0C',
   info: '#7CC7FF',
   infoSoft: '#0F2C44',
+  infoButton: '#21486A',
+  disclaimerBanner: '#20382C',
 };
 
 export const FONT_FAMILIES = { regular: 'Figtree-Regular', semiBold: 'Figtree-SemiBold', extraBold: 'Figtree-ExtraBold' };
