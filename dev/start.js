@@ -46,7 +46,7 @@ const phoneCommand = {
   },
 };
 
-const apiCommand = { name: 'api', command: 'node api/start.js', cwd: DEV_DIRECTORY, env: { API_PORT: apiPort } };
+const apiCommand = { name: 'api', command: 'node --import tsx api/start.js', cwd: DEV_DIRECTORY, env: { API_PORT: apiPort } };
 
 const isSuccessful = await runCommands({ requiredCommands: [previewCommand, phoneCommand], optionalCommands: [apiCommand] });
 process.exitCode = isSuccessful ? 0 : 1;

@@ -40,11 +40,12 @@ describe('the development API', () => {
     await client.http.get('/sessions').expect(401).expect('Access-Control-Expose-Headers', 'Retry-After, Steady-CPR-API');
   });
 
-  it('has 4 demo sessions after seeding twice', async () => {
+  it('has 13 demo sessions after seeding twice', async () => {
     await seedDemoAccount(database.url);
     await seedDemoAccount(database.url);
 
     const demoUser = await client.signIn(DEMO_EMAIL);
-    assert.equal((await demoUser.getSessions()).length, 4);
+    const response = await demoUser.http.get('/sessions/index');
+    assert.equal(response.body.entries.length, 13);
   });
 });

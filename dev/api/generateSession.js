@@ -1,69 +1,52 @@
 import { randomUUID } from 'node:crypto';
-import { generateEvents } from './generateEvents.js';
+import { requireAppModule } from '../requireAppModule.js';
+import { analyzeRhythm, applySteps, elapseTime, pauseCpr, performCycles, recordShock } from './sessionSteps.js';
 
-const MIN_TARGET_RATE = 100;
-const MAX_TARGET_RATE = 120;
-const EVENT_INDEX_DIGIT_COUNT = 8;
+const { serializeSession } = requireAppModule('api/sessionPayload');
+const { AGE_GROUPS, DRILLS, INPUT_MODES, VIEW_MODES } = requireAppModule('config/sessionModel');
+const { createSession, endSession } = requireAppModule('domain/session/lifecycle');
+const { createSessionReport } = requireAppModule('domain/session/report');
+const { createSavedRecord } = requireAppModule('domain/sessionRecord');
 
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
+const START_DELAY_MS = 3000;
+const ANALYSIS_DURATION_MS = 14_000;
+const PAUSE_DURATION_MS = 15_000;
 
-const createEventId = (sessionId, index) =>
-  sessionId.slice(0, -EVENT_INDEX_DIGIT_COUNT) + index.toString(16).padStart(EVENT_INDEX_DIGIT_COUNT, '0');
+const DEFAULT_FIELDS = {
+  startedAt: '2026-01-15T10:00:00.000Z',
+  ageGroup: AGE_GROUPS.adult,
+  rescuers: 1,
+  isPractice: false,
+  inputMode: INPUT_MODES.tap,
+  viewMode: VIEW_MODES.guided,
+};
 
-const calculateTotals = (events) => {
-  const filterEvents = (type) => events.filter((event) => event.type === type);
-  const sumTimesMs = (type) => sumValues(filterEvents(type).map((event) => event.at));
-  const pausedMs = sumTimesMs('resume') - sumTimesMs('pause');
-  const rates = filterEvents('compression')
-    .map((event) => event.value)
-    .filter((rate) => rate !== null);
-  const ratesInTarget = rates.filter((rate) => rate >= MIN_TARGET_RATE && rate <= MAX_TARGET_RATE);
-
-  return {
-    durationSec: Math.floor((events.at(-1).at - pausedMs) / 1000),
-    totalCompressions: filterEvents('compression').length,
-    estimatedCompressions: 0,
-    cyclesCompleted: filterEvents('cycle_end').length,
-    avgRate: Math.round(sumValues(rates) / rates.length),
-    inTargetPct: Math.round((100 * ratesInTarget.length) / rates.length),
-    shocks: filterEvents('shock').length,
-  };
+const listCycleSteps = ({ cycleCount = 5, ratePerMinute = 110, shockAfterCycle, pauseAfterCycle }) => {
+  const steps = [elapseTime(START_DELAY_MS)];
+  for (let cycleNumber = 1; cycleNumber <= cycleCount; cycleNumber += 1) {
+    steps.push(performCycles(1, ratePerMinute));
+    if (cycleNumber === shockAfterCycle) steps.push(analyzeRhythm(ANALYSIS_DURATION_MS, recordShock));
+    if (cycleNumber === pauseAfterCycle) steps.push(pauseCpr(PAUSE_DURATION_MS));
+  }
+  return steps;
 };
 
 /**
- * Returns a saved session in the API's format, with totals that agree with its events. Only the default `id` is random.
- * A cycle of 30 compressions lasts about 21 s. `pauseAfterCycle` and `shockAfterCycle` are optional and count from 1.
+ * Runs a session on the app's rules, and returns its saved `{ record, events }`. `fields` go to `createSession`.
+ * The rescuer performs `steps`, or else `cycleCount` measured cycles. `shockAfterCycle` and `pauseAfterCycle` count from 1.
+ * Only the default `id` is random.
  */
-export const generateSession = ({
-  id = randomUUID(),
-  startedAt = '2026-01-15T10:00:00.000Z',
-  ageGroup = 'adult',
-  rescuers = 1,
-  isPractice = false,
-  inputMode = 'tap',
-  note = '',
-  cycleCount = 5,
-  ratePerMinute = 110,
-  pauseAfterCycle,
-  shockAfterCycle,
-} = {}) => {
-  const compressionsPerCycle = ageGroup !== 'adult' && rescuers === 2 ? 15 : 30;
-  const events = generateEvents({ cycleCount, compressionsPerCycle, ratePerMinute, pauseAfterCycle, shockAfterCycle });
-  const endedAt = new Date(Date.parse(startedAt) + events.at(-1).at).toISOString();
+export const generateSavedSession = ({ steps, cycleCount, ratePerMinute, shockAfterCycle, pauseAfterCycle, ...fields } = {}) => {
+  const rescuerSteps = steps ?? listCycleSteps({ cycleCount, ratePerMinute, shockAfterCycle, pauseAfterCycle });
+  const newSession = createSession({ ...DEFAULT_FIELDS, id: randomUUID(), drill: fields.isPractice ? DRILLS.free : null, ...fields });
+  const endedSession = applySteps(newSession, [...rescuerSteps, endSession]);
+  const { record, events } = createSessionReport(endedSession);
+  const endTimeMs = Date.parse(endedSession.startedAt) + endedSession.offsetMs;
+  return { record: createSavedRecord(record, { owner: null, nowMs: endTimeMs }), events };
+};
 
-  return {
-    id,
-    startedAt,
-    endedAt,
-    ageGroup,
-    rescuers,
-    isPractice,
-    inputMode,
-    ...calculateTotals(events),
-    note,
-    status: 'saved',
-    updatedAt: endedAt,
-    deleted: false,
-    events: events.map((event, index) => ({ id: createEventId(id, index), sessionId: id, ...event })),
-  };
+/** Returns the session of `generateSavedSession(options)` as the app uploads it. */
+export const generateSession = (options) => {
+  const savedSession = generateSavedSession(options);
+  return serializeSession(savedSession);
 };

@@ -28,20 +28,6 @@ test('saved sessions', async ({ app }) => {
   await app.launch({ storageEntries: STORAGE_ENTRIES });
   await app.press('History');
   await app.capture('history');
-  for (const compressionCount of [0, 1, 6600]) {
-    await app.press(new RegExp(` ${compressionCount} compression`));
-    await app.capture(`detail-${compressionCount}-compressions`);
-    await app.press('Back');
-  }
-  await app.press(/360 compressions/);
-  await app.capture('detail');
-  await app.fillField('Note (optional)', 'Collapsed at the bus stop.\nOne shock, then the crew took over. 🙏');
-  await app.captureScrolledTo('Delete session', 'detail-note');
-  await app.press('Back');
-  await app.capture('detail-unsaved-sheet');
-  await app.press('Keep editing');
-  await app.press('Delete session');
-  await app.capture('detail-delete-sheet');
 });
 
 test('empty', async ({ app }) => {

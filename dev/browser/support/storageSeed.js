@@ -1,15 +1,16 @@
-import { generateSession } from '../../api/generateSession.js';
+import { generateSavedSession } from '../../api/generateSession.js';
+import { requireAppModule } from '../../requireAppModule.js';
 
-const EVENT_TYPES = ['compression', 'cycle_end', 'breaths_done', 'pause', 'resume', 'aed_arrived', 'aed_analyse', 'shock', 'end'];
-const LOCAL_FIELDS = { owner: null, syncState: 'local', rejection: null, failedUploadCount: 0 };
+const { encodeEvents } = requireAppModule('services/storage/eventCodec');
+const { FORMAT_VERSION } = requireAppModule('services/storage/storedFormats');
 
-const createEntry = (key, data) => [key, JSON.stringify({ formatVersion: 1, data })];
+export const createStorageEntry = (key, data) => [key, JSON.stringify({ formatVersion: FORMAT_VERSION, data })];
 
-export const createSettingsEntries = (settings) => [createEntry('settings', { isDisclaimerAcknowledged: true, ...settings })];
+export const createSettingsEntries = (settings) => [createStorageEntry('settings', { isDisclaimerAcknowledged: true, ...settings })];
 
-/** Returns the storage entries, in format version 1, of `generateSession(options)` with `overrides` applied. */
+/** Returns the storage entries of `generateSavedSession(options)`. `overrides` replaces fields of the record, or the `events`. */
 export const createSessionEntries = (options, overrides) => {
-  const { events, ...record } = { ...generateSession(options), ...LOCAL_FIELDS, ...overrides };
-  const encodedEvents = events.map(({ at, type, value }) => [at, EVENT_TYPES.indexOf(type), value]);
-  return [createEntry(`session:${record.id}`, record), createEntry(`events:${record.id}`, encodedEvents)];
+  const session = generateSavedSession(options);
+  const { events, ...record } = { ...session.record, events: session.events, ...overrides };
+  return [createStorageEntry(`session:${record.id}`, record), createStorageEntry(`events:${record.id}`, encodeEvents(events))];
 };
