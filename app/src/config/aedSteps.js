@@ -56,7 +56,7 @@ const PADS_STEPS = {
 /** Replaces the pads step when the guide is reopened after an analysis. */
 export const PADS_ATTACHED_STEP = {
   text: 'Leave the pads on',
-  detail: 'Keep pushing until the AED says that it is analysing.',
+  detail: 'Keep pushing, with the AED switched on.',
   speech: 'Leave the pads on, and keep pushing.',
   audioFile: 'aed-pads-attached',
   image: 'aed-analyse',

@@ -54,12 +54,12 @@ export const ROTATING_LINES = [
     audioFile: 'coaching-arms-child',
     conditions: { ageGroup: AGE_GROUPS.child },
   },
+  { speech: 'Do not stop if they gasp. Gasping is not breathing.', audioFile: 'coaching-gasping' },
   {
     speech: 'If nobody has called for help, call now, on speaker.',
     audioFile: 'coaching-call',
     conditions: { isPractice: false, hasPressedCall: false },
   },
-  { speech: 'Do not stop if they gasp. Gasping is not breathing.', audioFile: 'coaching-gasping' },
   { speech: 'If someone is free, send them to find an AED.', audioFile: 'coaching-fetch-aed', conditions: { hasAed: false } },
   {
     speech: 'If they drowned, give 2 breaths after every 30 pushes.',
@@ -72,16 +72,16 @@ export const ROTATING_LINES = [
     audioFile: 'coaching-object',
     conditions: { ventilationMode: VENTILATION_MODES.cycles },
   },
+  { speech: 'You may feel a rib crack. Keep pushing.', audioFile: 'coaching-ribs' },
+  { speech: 'You are doing the right thing. Stay with the beat.', audioFile: 'coaching-right-thing' },
   {
     speech: 'If your hands cannot reach round, use the heel of one hand.',
     audioFile: 'coaching-hands-infant',
     conditions: { ageGroup: AGE_GROUPS.infant },
   },
-  { speech: 'You are doing the right thing. Stay with the beat.', audioFile: 'coaching-right-thing' },
-  { speech: 'You may feel a rib crack. Keep pushing.', audioFile: 'coaching-ribs' },
   { speech: 'If someone is free, ask them to open the door for the crew.', audioFile: 'coaching-door' },
-  { speech: 'If they vomit, turn them, wipe the mouth, turn back and push.', audioFile: 'coaching-vomit' },
   { speech: 'Go on until they wake and breathe normally, or help takes over.', audioFile: 'coaching-when-to-stop' },
+  { speech: 'If they vomit, roll them on their side, wipe the mouth, and go on.', audioFile: 'coaching-vomit' },
   { speech: 'It is hard work. Every push helps.', audioFile: 'coaching-every-push' },
 ];
 

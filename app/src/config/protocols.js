@@ -155,7 +155,7 @@ const INFANT_PROTOCOL = {
     {
       ...OPENING_BREATHS_STEP,
       detail: INFANT_BREATH_DETAIL,
-      speech: 'Blow five gentle breaths into the mouth and nose.',
+      speech: 'Chin up. Blow five times into the mouth and nose.',
       audioFile: 'step-breaths-infant',
       image: 'breaths-infant',
     },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { PROMPTS } from '../../config/prompts';
-import { CONTENT_COLUMN, SPACING } from '../../config/theme';
+import { CONTENT_COLUMN, RADII, SPACING } from '../../config/theme';
 import { getAedStep } from '../../domain/session/aedGuide';
 import { canDecide } from '../../domain/session/decisions';
 import { PROMPT_IDS } from '../../domain/session/prompts';
@@ -13,7 +13,7 @@ import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
 import SwipeArea from '../common/SwipeArea';
-import FramedPicture from '../live/FramedPicture';
+import CardPicture from '../live/CardPicture';
 import AedGuideHeader from './AedGuideHeader';
 import RestartCountdown from './RestartCountdown';
 
@@ -35,11 +35,11 @@ const StandClearView = () => {
     <View style={styles.layout} onTouchStart={() => dispatch(liveActions.registerTouch())}>
       <AedGuideHeader stepId={step.id} isOnAedColor />
       <SwipeArea gestureId="stand-clear-step" style={styles.step} onSwipe={moveStep}>
-        <FramedPicture name={step.image} />
+        <CardPicture style={styles.picture} name={step.image} />
         <AppText role="heading" variant={isCompact ? 'title' : 'display'} color="onAed" numberOfLines={1} adjustsFontSizeToFit>
           {step.text}
         </AppText>
-        <AppText variant={isCompact ? 'label' : 'lead'} weight="semiBold" color="onAed">
+        <AppText variant={isCompact ? 'button' : 'figure'} weight="semiBold" color="onAed">
           {shouldSwap ? `${step.detail} ${PROMPTS.swapRescuers.text}.` : step.detail}
         </AppText>
       </SwipeArea>
@@ -56,6 +56,7 @@ const StandClearView = () => {
 const styles = StyleSheet.create({
   layout: { ...CONTENT_COLUMN, flex: 1, gap: SPACING.sm + 2 },
   step: { flex: 1, gap: SPACING.sm },
+  picture: { marginBottom: SPACING.xs, borderRadius: RADII.card },
 });
 
 export default StandClearView;

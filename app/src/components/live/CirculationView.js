@@ -25,7 +25,7 @@ const CirculationView = ({ onOpenSheet }) => {
         label="Restart CPR"
         icon="rotate-ccw"
         variant="danger"
-        size={isCompact ? 'regular' : 'large'}
+        size={isCompact || isGuided ? 'regular' : 'large'}
         onPress={() => dispatch(liveActions.recordRearrest())}
       />
       <View style={styles.toolbar}>

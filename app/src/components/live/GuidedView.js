@@ -4,7 +4,7 @@ import AedSetupStep from '../aed/AedSetupStep';
 import Columns from '../common/Columns';
 import AedButton from './AedButton';
 import BreathsButton from './BreathsButton';
-import LiveHeader from './LiveHeader';
+import GuidedHeader from './GuidedHeader';
 import LiveLayout from './LiveLayout';
 import PromptCard from './PromptCard';
 import SessionCounters from './SessionCounters';
@@ -23,7 +23,7 @@ const GuidedView = ({ onOpenSheet }) => {
 
   const top = (
     <>
-      <LiveHeader />
+      <GuidedHeader />
       <SessionCounters />
       <PromptCard />
     </>

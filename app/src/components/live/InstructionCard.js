@@ -49,8 +49,8 @@ const InstructionCard = ({ image, text, detail, backgroundColor = 'surface', act
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  card: { flex: 1, overflow: 'hidden', borderRadius: RADII.sheet, backgroundColor: LIGHT_COLORS.illustration },
-  body: { justifyContent: 'center', paddingVertical: SPACING.xs + 2 },
+  card: { flex: 1, overflow: 'hidden', borderRadius: RADII.sheet },
+  body: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs + 2 },
   action: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });
 

@@ -13,16 +13,19 @@ const getTitle = (session) => {
   return `${getProtocol(session).label} · ${isGuidedView(session) ? ratioText : describeRescuers(session.rescuers)}`;
 };
 
-const LiveHeader = () => {
+/** `action` replaces the title. */
+const LiveHeader = ({ action }) => {
   const title = useSessionValue(getTitle);
   const isPractice = useSessionValue((session) => session.isPractice);
 
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>
-        {title}
-      </AppText>
-      {isPractice && <PracticeBadge />}
+      {action || (
+        <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {isPractice && !action && <PracticeBadge />}
       <CallButton size="pill" isPractice={isPractice} style={styles.callButton} />
     </View>
   );

@@ -2,7 +2,6 @@ import { useDispatch } from 'react-redux';
 import { usePromptCard } from '../../hooks/useSessionValue';
 import { liveActions } from '../../store/live/liveSlice';
 import InstructionCard from './InstructionCard';
-import ShockAction from './ShockAction';
 
 const PromptCard = () => {
   const dispatch = useDispatch();
@@ -14,7 +13,6 @@ const PromptCard = () => {
       text={text}
       detail={detail}
       backgroundColor={backgroundColor}
-      action={<ShockAction />}
       onMoveStep={(direction) => dispatch(liveActions.moveStep(direction))}
     />
   );

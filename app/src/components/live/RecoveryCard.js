@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { RECOVERY_CARDS } from '../../config/recovery';
-import { SPACING } from '../../config/theme';
+import { RADII, SPACING } from '../../config/theme';
 import { useIsCompact } from '../../hooks/useLayout';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import AppText from '../common/AppText';
 import NumberedList from '../common/NumberedList';
-import FramedPicture from './FramedPicture';
+import CardPicture from './CardPicture';
 
 const RecoveryCard = () => {
   const isCompact = useIsCompact();
@@ -13,7 +13,7 @@ const RecoveryCard = () => {
 
   return (
     <View style={styles.card}>
-      <FramedPicture name={image} />
+      <CardPicture style={styles.picture} name={image} />
       <AppText role="heading" variant="title">
         {title}
       </AppText>
@@ -27,6 +27,7 @@ const RecoveryCard = () => {
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.sm },
+  picture: { marginBottom: SPACING.xs, borderRadius: RADII.card },
 });
 
 export default RecoveryCard;

@@ -38,7 +38,7 @@ const CompressionPad = () => {
 
   return (
     <TapArea style={[padStyle, color && { borderColor: colors[color] }, areBreathsDue && styles.breathPad]}>
-      <View style={styles.figures}>
+      <View style={[styles.figures, isCompact && styles.compactFigures]}>
         <PadCount />
         <PadStatus />
       </View>
@@ -62,6 +62,7 @@ const useStyles = createStylesHook((colors) => ({
   compactPad: { paddingHorizontal: SPACING.md + 2 },
   breathPad: { backgroundColor: colors.infoSoft },
   figures: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm, height: 76, flexShrink: 1 },
+  compactFigures: { height: 62 },
 }));
 
 export default CompressionPad;

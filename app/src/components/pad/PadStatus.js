@@ -5,9 +5,13 @@ import { isFollowingBeat } from '../../domain/session/counters';
 import { hasBreathCycles, isGuidedView } from '../../domain/session/protocol';
 import { isSensorMode } from '../../domain/session/sensor';
 import { getOpeningRemainingMs, isGivingOpeningBreaths } from '../../domain/session/steps';
+import { useIsCompact } from '../../hooks/useLayout';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import AppText from '../common/AppText';
 import RateFeedback from './RateFeedback';
+
+const TITLE_VARIANTS = { small: 'button', regular: 'heading', large: 'display' };
+const COMPACT_TITLE_VARIANTS = { small: 'secondary', regular: 'button', large: 'title' };
 
 const formatSeconds = (durationMs) => `${Math.ceil(durationMs / 1000)} s`;
 
@@ -22,7 +26,7 @@ const describeBreak = (session) => {
   const remainingSec = Math.round((getBreakDurationMs(session) - session.phaseMs) / 1000);
   return {
     title: `${remainingSec} s`,
-    titleVariant: 'display',
+    titleSize: 'large',
     subtitle: hasBreathCard ? 'then push again' : 'Give 2 breaths',
     color: 'info',
   };
@@ -30,8 +34,9 @@ const describeBreak = (session) => {
 
 const describePacing = (session) => {
   if (!isGuidedView(session)) return { title: 'On the beat', subtitle: isSensorMode(session) ? 'No pushes sensed' : 'Tap here to measure' };
-  if (session.hasMeasuredRun && !isSensorMode(session)) return { title: 'No taps.\nFollow the beat' };
-  return { title: 'Follow the beat', subtitle: hasBreathCycles(session) ? 'Then 2 breaths' : 'Do not stop' };
+  if (session.hasMeasuredRun && !isSensorMode(session)) return { title: 'No taps.\nFollow the beat', titleSize: 'small' };
+  if (hasBreathCycles(session)) return { title: 'Follow the beat', titleSize: 'small', subtitle: 'Then 2 breaths' };
+  return { title: 'Follow the beat', subtitle: 'Do not stop' };
 };
 
 /** Returns null while compressions are measured. */
@@ -42,13 +47,15 @@ const describeStatus = (session) => {
 };
 
 const PadStatus = () => {
+  const isCompact = useIsCompact();
+  const titleVariants = isCompact ? COMPACT_TITLE_VARIANTS : TITLE_VARIANTS;
   const description = useSessionValue(describeStatus);
   if (description === null) return <RateFeedback />;
 
-  const { title, titleVariant = 'heading', subtitle, color } = description;
+  const { title, titleSize = 'regular', subtitle, color } = description;
   return (
     <View style={styles.container}>
-      <AppText variant={titleVariant} color={color} style={styles.text}>
+      <AppText variant={titleVariants[titleSize]} weight="extraBold" color={color} style={styles.text}>
         {title}
       </AppText>
       {subtitle && (

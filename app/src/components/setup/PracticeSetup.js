@@ -40,7 +40,7 @@ const PracticeSetup = ({ setup, onChange }) => {
           onChange={(value) => updateSetup({ inputMode: value })}
         />
       )}
-      <Columns>
+      <Columns weights={[2, 3]}>
         <Illustration name={isCushion ? 'practice-cushion' : `push-${ageGroup}`} />
         <View style={styles.explanation}>
           <AppText variant="secondary" color="textMuted">

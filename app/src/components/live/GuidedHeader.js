@@ -3,9 +3,13 @@ import { PROMPT_IDS } from '../../domain/session/prompts';
 import { useIsPromptActive, useSessionValue } from '../../hooks/useSessionValue';
 import { liveActions } from '../../store/live/liveSlice';
 import Button from '../common/Button';
+import LiveHeader from './LiveHeader';
 
-/** Offers to withdraw a shock that was just logged, or to log one after an analysis that nobody answered. */
-const ShockAction = () => {
+/**
+ * Offers to withdraw a shock that was just logged, or to log one after an analysis that nobody answered.
+ * The offer is above the card, where it covers no part of the picture and no tap for the pad can hit it.
+ */
+const GuidedHeader = () => {
   const dispatch = useDispatch();
   const canUndoShock = useIsPromptActive(PROMPT_IDS.undoShock);
   const canLogShock = useIsPromptActive(PROMPT_IDS.analysisTimeout);
@@ -15,10 +19,12 @@ const ShockAction = () => {
   const undoShock = () => dispatch(liveActions.undoDecision(lastDecision));
   const logShock = () => dispatch(liveActions.recordMissedShock());
 
-  if (canUndoShock)
-    return <Button key="undo" label={`Undo shock ${shockCount}`} icon="rotate-ccw" variant="onAed" size="pill" onPress={undoShock} />;
-  if (canLogShock) return <Button key="log" label="Log a shock" icon="zap" variant="onAed" size="pill" onPress={logShock} />;
-  return null;
+  const undoButton = canUndoShock && (
+    <Button label={`Undo shock ${shockCount}`} icon="rotate-ccw" variant="secondary" size="pill" onPress={undoShock} />
+  );
+  const logButton = canLogShock && <Button label="Log a shock" icon="zap" variant="aed" size="pill" onPress={logShock} />;
+
+  return <LiveHeader action={undoButton || logButton} />;
 };
 
-export default ShockAction;
+export default GuidedHeader;
