@@ -1,19 +1,27 @@
 import { useEffect, useState } from 'react';
 import { useServices } from './useServices';
 
-const REFRESH_INTERVAL_MS = 60000;
+const MS_PER_MINUTE = 60000;
 
-/** Returns the wall-clock time in ms, refreshed every minute and on each return to the foreground. */
+const getDelayToNextMinuteMs = () => MS_PER_MINUTE - (Date.now() % MS_PER_MINUTE);
+
+/** Returns the wall-clock time in ms, refreshed at the start of every minute and on each return to the foreground. */
 export const useCurrentTime = () => {
   const { lifecycle } = useServices();
   const [nowMs, setNowMs] = useState(Date.now);
 
   useEffect(() => {
-    const refreshTime = () => setNowMs(Date.now());
-    const timer = setInterval(refreshTime, REFRESH_INTERVAL_MS);
+    let timer;
+    const refreshTime = () => {
+      setNowMs(Date.now());
+      clearTimeout(timer);
+      timer = setTimeout(refreshTime, getDelayToNextMinuteMs());
+    };
+
+    timer = setTimeout(refreshTime, getDelayToNextMinuteMs());
     const unsubscribe = lifecycle.subscribe(refreshTime);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       unsubscribe();
     };
   }, [lifecycle]);
