@@ -12,14 +12,15 @@ const TONES = {
   danger: { icon: 'alert-triangle', iconColor: 'dangerText', textColor: 'dangerText', backgroundColor: 'dangerSoft' },
 };
 
-const Notice = ({ tone, message, textVariant = 'secondary', style, children }) => {
+const Notice = ({ tone, message, textVariant = 'secondary', hasBorder = false, style, children }) => {
   const colors = useColors();
   const { icon, iconColor, textColor, backgroundColor } = TONES[tone];
   const isUrgent = tone === 'danger';
+  const toneStyle = { backgroundColor: colors[backgroundColor], borderColor: colors[iconColor] };
   useAnnouncement(isUrgent && message);
 
   return (
-    <View style={[styles.notice, { backgroundColor: colors[backgroundColor] }, style]}>
+    <View style={[styles.notice, toneStyle, hasBorder && styles.border, style]}>
       <View style={styles.row}>
         <Icon name={icon} size={20} color={iconColor} />
         <AppText variant={textVariant} weight={isUrgent ? 'semiBold' : 'regular'} color={textColor} style={styles.message}>
@@ -33,6 +34,7 @@ const Notice = ({ tone, message, textVariant = 'secondary', style, children }) =
 
 const styles = StyleSheet.create({
   notice: { justifyContent: 'center', gap: SPACING.md, padding: SPACING.md, borderRadius: RADII.button },
+  border: { borderWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   message: { flex: 1 },
 });

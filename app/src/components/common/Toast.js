@@ -17,9 +17,10 @@ const Toast = () => {
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
   const toast = useSelector(selectToast);
+  const isSessionInProgress = useSelector(selectIsSessionInProgress);
 
   // The header of Live Session holds the call button, which must stay visible.
-  const topOffset = useSelector(selectIsSessionInProgress) ? SIZES.button : 0;
+  const topOffset = isSessionInProgress ? SIZES.button : 0;
 
   useAnnouncement(toast?.message);
   useEffect(() => {
@@ -31,14 +32,14 @@ const Toast = () => {
   if (toast === null) return null;
   return (
     <View style={[styles.container, { top: insets.top + topOffset }]}>
-      <Notice tone={toast.tone} message={toast.message} style={styles.notice} />
+      <Notice tone={toast.tone} message={toast.message} hasBorder style={styles.notice} />
     </View>
   );
 };
 
 const useStyles = createStylesHook((colors) => ({
   container: { ...CONTENT_COLUMN, position: 'absolute', pointerEvents: 'none' },
-  notice: { borderWidth: 1, borderColor: colors.warning, boxShadow: `0 6px 20px ${colors.shadow}` },
+  notice: { boxShadow: `0 6px 20px ${colors.shadow}` },
 }));
 
 export default Toast;
