@@ -19,6 +19,35 @@
         scrollbar-width: none;
       }
 
+      /* A phone's text input has no intrinsic width and no focus ring. */
+      input,
+      textarea {
+        min-width: 0;
+        outline: none;
+      }
+
+      /* React Native Web draws a small switch and ignores its thumb colour. This gives its track and thumb a phone's look. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+
+        > div:nth-child(1) {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+
+        > div:nth-child(2) {
+          top: 5.5px;
+          translate: 5.5px;
+          scale: 1.35;
+          background-color: #fff !important;
+        }
+
+        &:has(> :checked) > div:nth-child(2) {
+          translate: -5.5px;
+        }
+      }
+
       /* The notice of a stand-in. */
       output {
         position: fixed;
