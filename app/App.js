@@ -1,16 +1,14 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Provider } from 'react-redux';
 import { ServicesContext } from './src/hooks/useServices';
 import AppShell from './src/screens/AppShell';
-import { createAppStore } from './src/store';
 
-// Android can recreate the activity, and so remount App, while the process keeps running. A running session must survive that.
-const getAppStore = weakMapMemoize(createAppStore);
-
-/** `services` is the result of `createServices`. The app reaches the phone and the server only through it. */
-const App = ({ services }) => (
+/**
+ * `services` is the result of `createServices`. The app reaches the phone and the server only through it.
+ * The entry point creates `store`, because Android can remount App while the process, and a session in it, keeps running.
+ */
+const App = ({ services, store }) => (
   <ServicesContext value={services}>
-    <Provider store={getAppStore(services)}>
+    <Provider store={store}>
       <AppShell />
     </Provider>
   </ServicesContext>

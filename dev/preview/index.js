@@ -3,8 +3,11 @@ import App from '../../app/App';
 import { createBackupApi } from '../../app/src/api/backupApi';
 import { createServices } from '../../app/src/services';
 import { createDevice } from '../../app/src/services/device';
+import { createAppStore } from '../../app/src/store';
 import { accelerometer } from './standIns/accelerometer';
+import { backButton } from './standIns/backButton';
 import { linking, shareSheet } from './standIns/systemApps';
+import { textSize } from './standIns/textSize';
 import { tokenStore } from './standIns/tokenStore';
 
 // Browser tests pass the address of their own API in the query string.
@@ -16,9 +19,10 @@ const device = createDevice();
 const appInfo = { ...device.appInfo, platform: 'android' };
 
 const services = createServices({
-  device: { ...device, accelerometer, appInfo, linking, shareSheet, tokenStore },
+  device: { ...device, accelerometer, appInfo, backButton, linking, shareSheet, textSize, tokenStore },
   backupApi: createBackupApi({ baseUrl }),
 });
+const store = createAppStore(services);
 
 // Screenshots replace single methods to reach loading and failure states.
 window.previewServices = services;
@@ -28,4 +32,4 @@ window.addEventListener('unhandledrejection', (event) => {
   if (event.reason?.name === 'AbortError') event.preventDefault();
 });
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <App services={services} store={store} />);

@@ -1,16 +1,10 @@
 import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useServices } from './useServices';
 
-/** While the component is mounted, Android Back calls `onBack` instead of navigating. The most recently mounted component wins. */
+/** While the component is mounted, Android Back calls `onBack` instead of navigating. The most recently mounted component has priority. */
 export const useBackButton = (onBack) => {
-  const handleBackPress = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
+  const { backButton } = useServices();
+  const handleBackPress = useEffectEvent(onBack);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useEffect(() => backButton.subscribe(() => handleBackPress()), [backButton]);
 };

@@ -1,8 +1,7 @@
-import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config/theme';
-import { MaxFontScaleContext } from './useTheme';
+import { useFontScale } from './useFontScale';
 
 const MIN_REGULAR_HEIGHT = 720;
 const MIN_LARGE_FONT_SCALE = 1.3;
@@ -20,4 +19,7 @@ export const useContentWidth = () => {
 };
 
 /** Returns true if the system's text size is too large for text to sit side by side. */
-export const useHasLargeText = () => Math.min(useWindowDimensions().fontScale, useContext(MaxFontScaleContext)) >= MIN_LARGE_FONT_SCALE;
+export const useHasLargeText = () => {
+  const fontScale = useFontScale();
+  return fontScale >= MIN_LARGE_FONT_SCALE;
+};

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import CallSheetHost from '../components/call/CallSheetHost';
 import Toast from '../components/common/Toast';
+import { FontScaleContext, useSystemFontScale } from '../hooks/useFontScale';
 import { useLaunch } from '../hooks/useLaunch';
 import { useServices } from '../hooks/useServices';
 import { ColorSchemeContext } from '../hooks/useTheme';
@@ -13,6 +14,7 @@ import RootNavigator from './RootNavigator';
 const AppShell = () => {
   const { diagnostics } = useServices();
   const colorScheme = useColorScheme();
+  const fontScale = useSystemFontScale();
   const isReady = useLaunch();
 
   // The native splash screen stays visible until the first view is rendered.
@@ -22,12 +24,14 @@ const AppShell = () => {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorSchemeContext value={colorScheme}>
-          <CallSheetHost>
-            <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
-              <RootNavigator />
-            </ErrorBoundary>
-          </CallSheetHost>
-          <Toast />
+          <FontScaleContext value={fontScale}>
+            <CallSheetHost>
+              <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
+                <RootNavigator />
+              </ErrorBoundary>
+            </CallSheetHost>
+            <Toast />
+          </FontScaleContext>
         </ColorSchemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

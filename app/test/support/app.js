@@ -1,6 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { createServices } from '../../src/services';
+import { backButton } from '../../src/services/device/backButton';
+import { textSize } from '../../src/services/device/textSize';
+import { createAppStore } from '../../src/store';
 import { cancelAllTimers } from './clock';
 import { createPhone, restartPhone } from './phone';
 
@@ -12,12 +15,14 @@ export const runAndSettle = async (task) => {
   await advanceTime(0);
 };
 
+/** Renders the whole app on `phone`. Passing the result again remounts the app in the same process. */
 export const renderApp = async (phone) => {
-  const services = phone.services ?? createServices(phone);
-  render(<App services={services} />);
+  const services = phone.services ?? createServices({ ...phone, device: { backButton, textSize, ...phone.device } });
+  const store = phone.store ?? createAppStore(services);
+  render(<App services={services} store={store} />);
   await advanceTime(0);
   await advanceTime(0);
-  return { ...phone, services };
+  return { ...phone, services, store };
 };
 
 /** Renders the whole app on `createPhone(options)`. */

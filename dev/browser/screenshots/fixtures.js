@@ -56,12 +56,15 @@ class ScreenshotPage extends AppPage {
 }
 
 export const test = appTest.extend({
+  fontScale: [1, { option: true }],
   insets: [{}, { option: true }],
 
-  app: async ({ context, insets, page, servers }, provide, { project }) => {
+  app: async ({ context, fontScale, insets, page, servers }, provide, { project }) => {
     const devTools = await context.newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.clock.install({ time: START_TIME_MS });
-    await provide(new ScreenshotPage(page, servers, path.join(OUTPUT_DIRECTORY, 'screenshots', project.name)));
+    const url = `${servers.url}&fontScale=${fontScale}`;
+    const outputDirectory = path.join(OUTPUT_DIRECTORY, 'screenshots', project.name);
+    await provide(new ScreenshotPage(page, { ...servers, url }, outputDirectory));
   },
 });

@@ -1,26 +1,26 @@
-import { useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '../../config/theme';
-import { clamp } from '../../helpers/math';
-import { MaxFontScaleContext, useColors } from '../../hooks/useTheme';
+import { scaleTextStyle, useFontScale } from '../../hooks/useFontScale';
+import { useColors } from '../../hooks/useTheme';
 
-// At a larger size, long words in a heading break across lines.
-const MAX_SCALED_FONT_SIZE = 46;
-
-/** `variant`, `weight` and `color` are keys of the theme. `isTabular` gives all digits the same width. */
-const AppText = ({ variant = 'body', weight, color = 'text', isCentered = false, isTabular = false, style, ...props }) => {
+/** `variant`, `weight` and `color` are keys of the theme. `isTabular` gives all digits the same width. Sizes in `style` are scaled too. */
+const AppText = ({
+  variant = 'body',
+  weight,
+  color = 'text',
+  isCentered = false,
+  isTabular = false,
+  allowFontScaling = true,
+  style,
+  ...props
+}) => {
   const colors = useColors();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const fontScale = useFontScale();
   const { fontSize, lineHeight, weight: defaultWeight } = TEXT_VARIANTS[variant];
   const themeStyle = { fontSize, lineHeight, fontFamily: FONT_FAMILIES[weight ?? defaultWeight], color: colors[color] };
+  const textStyle = [themeStyle, isCentered && styles.centered, isTabular && styles.tabular, style];
 
-  return (
-    <Text
-      maxFontSizeMultiplier={clamp(MAX_SCALED_FONT_SIZE / fontSize, 1, maxFontScale)}
-      style={[themeStyle, isCentered && styles.centered, isTabular && styles.tabular, style]}
-      {...props}
-    />
-  );
+  return <Text allowFontScaling={false} style={allowFontScaling ? scaleTextStyle(textStyle, fontScale) : textStyle} {...props} />;
 };
 
 const styles = StyleSheet.create({

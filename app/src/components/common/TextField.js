@@ -1,7 +1,8 @@
-import { useContext, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { FONT_FAMILIES, getCardStyle, RADII, SPACING, TEXT_VARIANTS } from '../../config/theme';
-import { createStylesHook, MaxFontScaleContext, useColors } from '../../hooks/useTheme';
+import { scaleTextStyle, useFontScale } from '../../hooks/useFontScale';
+import { createStylesHook, useColors } from '../../hooks/useTheme';
 import FieldError from './FieldError';
 import SectionLabel from './SectionLabel';
 
@@ -9,7 +10,7 @@ import SectionLabel from './SectionLabel';
 const TextField = ({ label, isLabelHidden = false, error, leading, trailing, footer, style, ...inputProps }) => {
   const styles = useStyles();
   const colors = useColors();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -20,9 +21,9 @@ const TextField = ({ label, isLabelHidden = false, error, leading, trailing, foo
           {leading}
           <TextInput
             aria-label={label}
-            maxFontSizeMultiplier={maxFontScale}
+            allowFontScaling={false}
             placeholderTextColor={colors.textMuted}
-            style={[styles.input, style]}
+            style={scaleTextStyle([styles.input, style], fontScale)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             {...inputProps}
@@ -43,12 +44,9 @@ const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: 52,
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
