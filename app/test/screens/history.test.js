@@ -4,35 +4,6 @@ import { launchApp, pressButton, pressButtons } from '../support/app';
 import { waitForever } from '../support/phone';
 import { buildSavedSession, createStorageEntries } from '../support/savedSession';
 
-const buildSessionAt = (localTime) => buildSavedSession({ startedAt: new Date(localTime).toISOString() });
-
-const listTexts = (pattern) => screen.getAllByText(pattern).map((element) => element.props.children);
-
-it('lists sessions newest first under month headings', async () => {
-  await launchApp({ sessions: ['2027-01-06T18:20', '2026-12-29T10:15', '2027-01-08T08:00'].map(buildSessionAt) });
-
-  await pressButton('History');
-
-  expect(listTexts(/202\d|, \d\d:\d\d/)).toEqual([
-    'January 2027',
-    'Today, 08:00',
-    'Wed 6 Jan, 18:20',
-    'December 2026',
-    '29 Dec 2026, 10:15',
-  ]);
-});
-
-it.each([
-  [{ isPractice: true }, 'Practice'],
-  [{ estimatedCompressions: 30 }, 'About 30 compressions · 1 cycle'],
-])('shows %j as "%s"', async (overrides, expectedText) => {
-  await launchApp({ sessions: [buildSavedSession(overrides)] });
-
-  await pressButton('History');
-
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
-
 it('reads no events', async () => {
   const session = buildSavedSession();
   const { device } = await launchApp({ sessions: [session] });

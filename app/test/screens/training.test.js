@@ -1,6 +1,11 @@
-import { screen } from '@testing-library/react-native';
-import { advanceTime, launchApp, pressButton, pressButtons, selectTab, setForeground, toggleSwitch } from '../support/app';
+import { screen, within } from '@testing-library/react-native';
+import { advanceTime, launchApp, pressButton, pressButtons, relaunchApp, selectTab, setForeground, toggleSwitch } from '../support/app';
 import { completeSetup, endSession, startSession, touchPad } from '../support/liveScreen';
+import { buildSavedSession } from '../support/savedSession';
+
+const queryOpenedMark = (lessonTitle) => within(screen.getByRole('button', { name: lessonTitle })).queryByLabelText('Opened');
+
+const buildSessionAt = (localTime, overrides) => buildSavedSession({ startedAt: new Date(localTime).toISOString(), ...overrides });
 
 describe('lessons', () => {
   it.each([
@@ -22,6 +27,67 @@ describe('lessons', () => {
     await pressButtons('Training', 'Breathing', 'Next lesson');
 
     expect(screen.getByText('Lesson 4 of 4')).toBeOnTheScreen();
+  });
+});
+
+describe('the mark of an opened lesson', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchApp();
+    await pressButtons('Training', 'Breathing');
+  });
+
+  it('appears only on that lesson', async () => {
+    await pressButton('Back');
+
+    expect(queryOpenedMark('Breathing')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText('Opened')).toHaveLength(1);
+  });
+
+  it('is also set by "Next lesson"', async () => {
+    await pressButtons('Next lesson', 'Back');
+
+    expect(queryOpenedMark('Using an AED')).toBeOnTheScreen();
+  });
+
+  it('does not appear for another age group', async () => {
+    await pressButton('Back');
+
+    await selectTab('Child');
+
+    expect(queryOpenedMark('Breathing')).not.toBeOnTheScreen();
+  });
+
+  it('persists across a relaunch', async () => {
+    await relaunchApp(phone);
+
+    await pressButton('Training');
+
+    expect(queryOpenedMark('Breathing')).toBeOnTheScreen();
+  });
+});
+
+describe('the day of the last practice', () => {
+  it('ignores earlier practices and later emergencies', async () => {
+    const sessions = [
+      buildSessionAt('2027-01-04T19:00', { isPractice: true }),
+      buildSessionAt('2027-01-06T19:00', { isPractice: true }),
+      buildSessionAt('2027-01-07T19:00', { isPractice: false }),
+    ];
+    await launchApp({ sessions });
+
+    await pressButton('Training');
+
+    expect(screen.getByText('Last practised Wed 6 Jan')).toBeOnTheScreen();
+  });
+
+  it('is absent without a practice', async () => {
+    await launchApp({ sessions: [buildSavedSession()] });
+
+    await pressButton('Training');
+
+    expect(screen.queryByText(/Last practised/)).not.toBeOnTheScreen();
   });
 });
 

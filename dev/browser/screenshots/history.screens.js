@@ -1,33 +1,40 @@
+import { listPractices, MEASURED_EMERGENCY, PACED_EMERGENCY, TEAM_EMERGENCY } from '../../api/demoSessions.js';
+import { elapseTime, endAtLastObservation, performCycles } from '../../api/sessionSteps.js';
 import { createSessionEntries } from '../support/storageSeed.js';
 import { test } from './fixtures.js';
 
 const OWNER = { userId: 'user-1', email: 'name@example.com' };
 const SYNCED = { owner: OWNER, syncState: 'synced' };
+const PENDING = { owner: OWNER, syncState: 'pending' };
 const REJECTED = { owner: OWNER, syncState: 'failed', rejection: { code: 'invalid_request', field: 'updatedAt' } };
-const WITHOUT_RATE = { cyclesCompleted: 0, avgRate: null, inTargetPct: null, durationSec: 20 };
-const END_EVENT = { at: 20000, type: 'end', value: null };
 
-const STORAGE_ENTRIES = [
-  ...createSessionEntries(
-    { startedAt: '2027-01-07T08:12:00Z', cycleCount: 12, shockAfterCycle: 5, pauseAfterCycle: 9 },
-    { ...SYNCED, syncState: 'pending' }
-  ),
-  ...createSessionEntries({ startedAt: '2027-01-06T18:20:00Z', ageGroup: 'infant', rescuers: 2, isPractice: true, cycleCount: 10 }, SYNCED),
-  ...createSessionEntries(
-    { startedAt: '2027-01-04T19:02:00Z', ageGroup: 'child', isPractice: true, cycleCount: 220, shockAfterCycle: 90 },
-    REJECTED
-  ),
-  ...createSessionEntries({ startedAt: '2026-12-29T10:15:00Z' }, { ...WITHOUT_RATE, totalCompressions: 0, events: [END_EVENT] }),
-  ...createSessionEntries(
-    { startedAt: '2026-12-12T16:48:00Z' },
-    { ...WITHOUT_RATE, totalCompressions: 1, events: [{ at: 900, type: 'compression', value: null }, END_EVENT] }
-  ),
+const PRACTICES = listPractices('2027-01-07T08:12:00Z');
+const PARTLY_MEASURED_STEPS = [performCycles(3, 110), elapseTime(90000), endAtLastObservation];
+
+const createPracticeEntries = (practices) => practices.flatMap((options) => createSessionEntries(options, SYNCED));
+
+const createEmergencyEntries = () => [
+  ...createSessionEntries({ ...PACED_EMERGENCY, startedAt: '2027-01-06T09:31:00Z' }, PENDING),
+  ...createSessionEntries({ ...TEAM_EMERGENCY, startedAt: '2027-01-02T14:32:00Z' }, REJECTED),
+  ...createSessionEntries({ startedAt: '2026-12-28T10:15:00Z', steps: PARTLY_MEASURED_STEPS }),
+  ...createSessionEntries({ startedAt: '2026-12-19T21:04:00Z', ageGroup: 'infant', steps: [elapseTime(3900000)] }),
+  ...createSessionEntries({ ...MEASURED_EMERGENCY, startedAt: '2026-12-12T16:48:00Z' }, SYNCED),
 ];
 
-test('saved sessions', async ({ app }) => {
-  await app.launch({ storageEntries: STORAGE_ENTRIES });
+test('emergencies and practices', async ({ app }) => {
+  await app.launch({ storageEntries: [...createEmergencyEntries(), ...createPracticeEntries(PRACTICES)] });
   await app.press('History');
   await app.capture('history');
+  await app.press('Emergencies', 'radio');
+  await app.capture('history-emergencies');
+  await app.press('Practice', 'radio');
+  await app.capture('history-practice');
+});
+
+test('first practices', async ({ app }) => {
+  await app.launch({ storageEntries: createPracticeEntries(PRACTICES.slice(0, 3)) });
+  await app.press('History');
+  await app.capture('history-first-practices');
 });
 
 test('empty', async ({ app }) => {
@@ -37,22 +44,22 @@ test('empty', async ({ app }) => {
 });
 
 test('unreadable record', async ({ app }) => {
-  await app.launch({ storageEntries: [...STORAGE_ENTRIES, ['session:corrupt', '{']] });
+  await app.launch({ storageEntries: [...createEmergencyEntries(), ['session:corrupt', '{']] });
   await app.press('History');
   await app.capture('history-unreadable');
 });
 
-for (const [stateName, behaviour] of Object.entries({ loading: 'hang', error: 'throw' })) {
+for (const [stateName, behavior] of Object.entries({ loading: 'hang', error: 'throw' })) {
   test(stateName, async ({ app }) => {
     await app.launch();
-    await app.simulateServiceFailure('keyValueStorage', 'getAllKeys', behaviour);
+    await app.simulateServiceFailure('keyValueStorage', 'getAllKeys', behavior);
     await app.press('History');
     await app.capture(`history-${stateName}`);
   });
 }
 
 test('render error', async ({ app }) => {
-  await app.launch({ storageEntries: STORAGE_ENTRIES });
+  await app.launch({ storageEntries: createEmergencyEntries() });
   await app.simulateServiceFailure('dateFormatter', 'formatMonth');
   await app.press('History');
   await app.capture('start-render-error');

@@ -1,6 +1,7 @@
+import { createSessionEntries } from '../support/storageSeed.js';
 import { test } from './fixtures.js';
 
-test('lessons', async ({ app }) => {
+test('first visit', async ({ app }) => {
   await app.launch();
   await app.press('Training');
   await app.capture('training-adult');
@@ -12,6 +13,26 @@ test('lessons', async ({ app }) => {
   await app.capture('training-lesson');
   await app.press('Next lesson');
   await app.captureScrolledTo('Why it matters', 'training-lesson-end');
-  await app.press('Next lesson');
-  await app.captureScrolledTo(/^One pad on the chest/, 'training-lesson-aed');
+});
+
+test('returning learner', async ({ app }) => {
+  await app.launch({
+    settings: { openedLessonIds: ['child-hands', 'child-depth'] },
+    storageEntries: createSessionEntries({ startedAt: '2027-01-04T19:02:00Z', isPractice: true }),
+  });
+  await app.press('Training');
+  await app.press('Child', 'tab');
+  await app.capture('training-progress');
+  await app.press('Adult', 'tab');
+  await app.press(/^Using an AED/);
+  await app.captureScrolledTo(/^One pad below/, 'training-lesson-aed');
+});
+
+test('audio failure', async ({ app }) => {
+  await app.launch();
+  await app.simulateServiceFailure('clipPlayer', 'play');
+  await app.press('Training');
+  await app.press(/^Hand placement/);
+  await app.press('Play audio');
+  await app.capture('training-lesson-audio-failed');
 });

@@ -1,43 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTENT_COLUMN, SPACING } from '../../config/theme';
-import { buildHistoryItems } from '../../domain/historyList';
-import { useServices } from '../../hooks/useServices';
-import GroupedRow from '../common/GroupedRow';
-import SectionLabel from '../common/SectionLabel';
-import HistoryRow from './HistoryRow';
+import { canFilterRecords, filterRecords, HISTORY_FILTERS, sortRecords } from '../../domain/historyList';
+import FontScaleLimit from '../common/FontScaleLimit';
+import SegmentedControl from '../common/SegmentedControl';
+import RecordList from './RecordList';
 
-// By default FlashList keeps the visible rows in position, which would hide a session added at the top.
-const NO_POSITION_ANCHOR = { disabled: true };
+const FILTER_OPTIONS = [
+  { value: HISTORY_FILTERS.all, label: 'All' },
+  { value: HISTORY_FILTERS.emergencies, label: 'Emergencies' },
+  { value: HISTORY_FILTERS.practice, label: 'Practice' },
+];
 
 const HistoryList = ({ records }) => {
-  const navigation = useNavigation();
-  const { formatMonth } = useServices().dateFormatter;
-  const items = useMemo(() => buildHistoryItems(records), [records]);
-
-  const renderItem = ({ item: { record, isFirstOfMonth, isLastOfMonth } }) => (
-    <View style={[CONTENT_COLUMN, isLastOfMonth && styles.lastOfMonth]}>
-      {isFirstOfMonth && <SectionLabel>{formatMonth(record.startedAt)}</SectionLabel>}
-      <GroupedRow isFirst={isFirstOfMonth} isLast={isLastOfMonth}>
-        <HistoryRow record={record} onPress={() => navigation.navigate('SessionDetail', { sessionId: record.id })} />
-      </GroupedRow>
-    </View>
-  );
+  const [selectedFilter, setSelectedFilter] = useState(HISTORY_FILTERS.all);
+  const canFilter = canFilterRecords(records);
+  const filter = canFilter ? selectedFilter : HISTORY_FILTERS.all;
+  const sortedRecords = useMemo(() => sortRecords(records), [records]);
+  const filteredRecords = useMemo(() => filterRecords(sortedRecords, filter), [sortedRecords, filter]);
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ record }) => record.id}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
-    />
+    <>
+      {canFilter && (
+        <View style={styles.filter}>
+          <FontScaleLimit>
+            <SegmentedControl label="Sessions to show" options={FILTER_OPTIONS} value={filter} onChange={setSelectedFilter} />
+          </FontScaleLimit>
+        </View>
+      )}
+      {/* The key resets the scroll position when the filter changes. */}
+      <RecordList key={filter} records={filteredRecords} />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  lastOfMonth: { paddingBottom: SPACING.md },
+  filter: { ...CONTENT_COLUMN, paddingBottom: SPACING.md },
 });
 
 export default HistoryList;

@@ -1,39 +1,58 @@
 import { StyleSheet, View } from 'react-native';
 import { PROTOCOLS } from '../../config/protocols';
 import { SPACING } from '../../config/theme';
-import { getDisplayedCounts } from '../../domain/recordCounts';
-import { capitalize, formatCount, formatDuration } from '../../helpers/format';
-import { useServices } from '../../hooks/useServices';
+import { getDisplayedCounts, hasMeasuredFigures } from '../../domain/recordCounts';
+import { capitalize, formatDuration, formatEstimate, formatInteger, formatPercentage, pluralize } from '../../helpers/format';
+import { useHasLargeText } from '../../hooks/useLayout';
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 import PracticeBadge from '../common/PracticeBadge';
 import Touchable from '../common/Touchable';
 import SyncLabel from './SyncLabel';
 
-const HistoryRow = ({ record, onPress }) => {
-  const { formatDateTime } = useServices().dateFormatter;
+/** Hands-only CPR completes no cycle, so its text has no cycle count. */
+const describeCounts = (record) => {
   const { compressionCount, cycleCount, isEstimate } = getDisplayedCounts(record);
+  const describeCount = (count, noun) => formatEstimate(`${formatInteger(count)} ${pluralize(count, noun)}`, isEstimate);
+  const compressionText = describeCount(compressionCount, 'compression');
+  return cycleCount === 0 ? compressionText : `${compressionText} · ${describeCount(cycleCount, 'cycle')}`;
+};
+
+const renderDetail = (text) => (
+  <AppText variant="caption" color="textMuted" style={styles.detail}>
+    {text}
+  </AppText>
+);
+
+const HistoryRow = ({ record, dateText, onPress }) => {
+  const hasLargeText = useHasLargeText();
   const { icon, label } = PROTOCOLS[record.ageGroup];
+  const hasSeparateEstimate = hasMeasuredFigures(record) && record.estimatedCompressions > 0;
+  const inTargetText = record.isPractice && record.inTargetPct !== null ? formatPercentage(record.inTargetPct) : null;
 
   return (
     <Touchable style={styles.row} onPress={onPress}>
-      <IconTile name={icon} />
+      {!hasLargeText && <IconTile name={icon} />}
       <View style={styles.body}>
-        <View style={styles.line}>
+        <View style={styles.wrappingLine}>
           <AppText variant="label">{label}</AppText>
           {record.isPractice && <PracticeBadge />}
-          <AppText variant="label" weight="extraBold" isTabular style={styles.duration}>
+          <AppText variant="label" weight="extraBold" isTabular style={styles.value}>
             {formatDuration(record.durationSec)}
           </AppText>
         </View>
-        <AppText variant="caption" color="textMuted">
-          {isEstimate && 'About '}
-          {formatCount(compressionCount, 'compression')} · {formatCount(cycleCount, 'cycle')}
-        </AppText>
-        <View style={styles.line}>
-          <AppText variant="caption" color="textMuted">
-            {capitalize(formatDateTime(record.startedAt))}
-          </AppText>
+        <View style={styles.countsLine}>
+          {renderDetail(describeCounts(record))}
+          {inTargetText && (
+            <AppText aria-label={`${inTargetText} in the target rate`} variant="caption" weight="semiBold" isTabular style={styles.value}>
+              {inTargetText}
+            </AppText>
+          )}
+        </View>
+        {hasSeparateEstimate && renderDetail(`≈ ${formatInteger(record.estimatedCompressions)} more, from the beat`)}
+        {record.endedAt === null && renderDetail('End not recorded')}
+        <View style={styles.wrappingLine}>
+          {renderDetail(capitalize(dateText))}
           <SyncLabel record={record} />
         </View>
       </View>
@@ -44,8 +63,10 @@ const HistoryRow = ({ record, onPress }) => {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
   body: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  duration: { marginLeft: 'auto' },
+  wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  countsLine: { flexDirection: 'row', gap: SPACING.xs },
+  detail: { flexShrink: 1 },
+  value: { flexShrink: 0, marginLeft: 'auto' },
 });
 
 export default HistoryRow;

@@ -1,33 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { LESSONS } from '../../config/lessons';
 import { PROTOCOLS } from '../../config/protocols';
-import { SPACING } from '../../config/theme';
-import Icon from '../common/Icon';
-import IllustratedCard from '../common/IllustratedCard';
+import { selectSettings } from '../../store/settingsSlice';
+import RowGroup from '../common/RowGroup';
 import ScreenBody from '../common/ScreenBody';
+import LessonRow from './LessonRow';
 import ProtocolCard from './ProtocolCard';
 
 /** The content of one Training tab. The name of its route is the age group. */
-const LessonList = ({ navigation, route: { name: ageGroup } }) => (
-  <ScreenBody>
-    <ProtocolCard protocol={PROTOCOLS[ageGroup]} />
-    <View style={styles.lessons}>
-      {LESSONS[ageGroup].map((lesson, lessonIndex) => (
-        <IllustratedCard
-          key={lesson.id}
-          image={lesson.images[0].name}
-          title={lesson.title}
-          subtitle={lesson.subtitle}
-          trailing={<Icon name="chevron-right" size={20} color="textMuted" />}
-          onPress={() => navigation.navigate('Lesson', { ageGroup, lessonIndex })}
-        />
-      ))}
-    </View>
-  </ScreenBody>
-);
+const LessonList = ({ navigation, route: { name: ageGroup } }) => {
+  const { openedLessonIds } = useSelector(selectSettings);
 
-const styles = StyleSheet.create({
-  lessons: { gap: SPACING.sm },
-});
+  return (
+    <ScreenBody>
+      <ProtocolCard protocol={PROTOCOLS[ageGroup]} />
+      <RowGroup>
+        {LESSONS[ageGroup].map((lesson, lessonIndex) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            isOpened={openedLessonIds.includes(lesson.id)}
+            onPress={() => navigation.navigate('Lesson', { ageGroup, lessonIndex })}
+          />
+        ))}
+      </RowGroup>
+    </ScreenBody>
+  );
+};
 
 export default LessonList;

@@ -3,6 +3,7 @@ import { RADII, SPACING } from '../../config/theme';
 import { TARGET_RATE } from '../../domain/rate';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
+import LastPracticeLabel from './LastPracticeLabel';
 import PracticeButton from './PracticeButton';
 
 const listFacts = ({ depthText, compressionsPerCycle1, compressionsPerCycle2, breaths }) => [
@@ -36,7 +37,10 @@ const ProtocolCard = ({ protocol }) => {
           </View>
         ))}
       </View>
-      <PracticeButton ageGroup={protocol.ageGroup} icon="play" variant="onBrand" style={styles.button} />
+      <View style={styles.practice}>
+        <PracticeButton ageGroup={protocol.ageGroup} icon="play" variant="onBrand" style={styles.button} />
+        <LastPracticeLabel />
+      </View>
     </View>
   );
 };
@@ -44,6 +48,7 @@ const ProtocolCard = ({ protocol }) => {
 const useStyles = createStylesHook((colors) => ({
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.brand },
   facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  practice: { gap: SPACING.sm },
   button: { minHeight: 48 },
 }));
 

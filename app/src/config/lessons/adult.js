@@ -5,8 +5,9 @@ export const ADULT_LESSONS = [
     topic: 'hands',
     subtitle: PROTOCOLS.adult.handText,
     images: [
-      { name: 'hands-adult', caption: 'Two hands, stacked on the centre of the chest.' },
-      { name: 'push-adult', caption: 'Elbows straight, shoulders above your hands, fingers lifted off the ribs.' },
+      { name: 'hands-adult', caption: 'Two hands, stacked on the centre of the chest, with the fingers lifted off the ribs.' },
+      { name: 'push-adult', caption: 'Elbows straight, shoulders above your hands.' },
+      { name: 'check-adult', caption: 'Before you start, tap their shoulders and shout. Check for 10 seconds at most.' },
     ],
     steps: [
       'If they do not respond and are not breathing normally, **call for help on speaker**. Gasping is not breathing.',
@@ -26,7 +27,7 @@ export const ADULT_LESSONS = [
   {
     topic: 'depth',
     subtitle: '5 to 6 cm, with the beat',
-    images: [{ name: 'depth-adult', caption: 'The chest goes down 5 to 6 cm.' }],
+    images: [{ name: 'depth-adult', caption: 'The chest goes down 5 to 6 cm, then all the way back up.' }],
     steps: [
       'Push straight down **5–6 cm (2–2.4 in)**.',
       'Let the chest come all the way back up, with your hands still in place.',
@@ -39,7 +40,10 @@ export const ADULT_LESSONS = [
   {
     topic: 'breathing',
     subtitle: 'Head back, chin up',
-    images: [{ name: 'breaths-adult', caption: 'Head tilted back, chin lifted, nose pinched.' }],
+    images: [
+      { name: 'breaths-adult', caption: 'Head tilted back, chin lifted, nose pinched.' },
+      { name: 'give-breath-adult', caption: 'Seal your mouth over theirs. Blow for about a second, until the chest rises.' },
+    ],
     steps: [
       'After **30 pushes**, tilt the head back and lift the chin.',
       'Pinch the nose and seal your mouth over theirs.',
@@ -53,15 +57,17 @@ export const ADULT_LESSONS = [
       'Trying again and again while the pushes wait.',
       'Forgetting to lift the chin, which leaves the airway closed.',
     ],
-    europeanGuidance: 'After drowning, European guidance has trained rescuers give 5 breaths before the first push.',
+    guidelineNote:
+      'If you are alone with an adult, the app starts hands-only. Tap “Add breaths” if you are trained. After drowning, European guidance has trained rescuers give 5 breaths before the first push.',
   },
   {
     topic: 'aed',
     subtitle: 'Right collarbone, left side',
     images: [
-      { name: 'aed-power', caption: 'Switching on an AED.' },
+      { name: 'aed-power', caption: 'Switch the AED on first. Its voice tells you what to do.' },
       { name: 'pads-adult', caption: 'One pad below their right collarbone, one below their left armpit.' },
       { name: 'pads-adult-female', caption: 'Move a bra aside. Put the pads on bare skin, clear of the breast.' },
+      { name: 'aed-clear', caption: 'Nobody touches them while the AED analyses or shocks.' },
     ],
     steps: [
       'Send someone for the AED while you push. **Switch it on and follow its voice.**',

@@ -5,8 +5,9 @@ export const CHILD_LESSONS = [
     topic: 'hands',
     subtitle: PROTOCOLS.child.handText,
     images: [
-      { name: 'hands-child', caption: 'The heel of one hand on the centre of the chest.' },
-      { name: 'check-child', caption: 'First tap their shoulders and call to them. Check for 10 seconds at most.' },
+      { name: 'hands-child', caption: 'The heel of one hand on the centre of the chest, with the fingers lifted off the ribs.' },
+      { name: 'push-child', caption: 'Arm straight, shoulder above your hand.' },
+      { name: 'check-child', caption: 'Before you start, tap their shoulders and call to them. Check for 10 seconds at most.' },
     ],
     steps: [
       'If the child does not respond and is not breathing normally, **call for help on speaker**. Gasping is not breathing.',
@@ -24,7 +25,7 @@ export const CHILD_LESSONS = [
   {
     topic: 'depth',
     subtitle: 'About 5 cm, a third of the chest',
-    images: [{ name: 'depth-child', caption: 'The chest goes down about 5 cm.' }],
+    images: [{ name: 'depth-child', caption: 'The chest goes down about 5 cm, then all the way back up.' }],
     steps: [
       'Push down at least a third of the depth of the chest, about **5 cm (2 in)**.',
       'Keep your arm straight, and let the chest rise fully after each push.',
@@ -52,14 +53,16 @@ export const CHILD_LESSONS = [
     reason:
       'A child’s heart often stops for lack of oxygen, so breaths matter. If you cannot give them, pushes alone are still far better than nothing.',
     mistakes: ['Skipping breaths that you could give.', 'Giving a full adult breath.', 'Breaking off the pushes for more than 10 seconds.'],
-    europeanGuidance: 'European guidance starts with 5 breaths for every child, also after drowning.',
+    guidelineNote:
+      'European guidance starts with 5 breaths for every child, also after drowning. Where that guidance applies, the app counts them with you. You can change this under Guidelines in Settings.',
   },
   {
     topic: 'aed',
     subtitle: 'Front and back under about 8',
     images: [
-      { name: 'aed-power', caption: 'Switching on an AED.' },
+      { name: 'aed-power', caption: 'Switch the AED on first. Its voice tells you what to do.' },
       { name: 'pads-child', caption: 'Under about 8: one pad on the chest, one between the shoulder blades.' },
+      { name: 'aed-analyse', caption: 'Nobody touches the child while the AED analyses or shocks.' },
     ],
     steps: [
       '**Switch the AED on and follow its voice.** Uncover the child’s chest and dry it.',

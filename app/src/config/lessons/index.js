@@ -1,3 +1,4 @@
+import { AGE_GROUPS } from '../sessionModel';
 import { ADULT_LESSONS } from './adult';
 import { CHILD_LESSONS } from './child';
 import { INFANT_LESSONS } from './infant';
@@ -18,7 +19,7 @@ const createLesson = (ageGroup, { topic, subtitle, images, ...body }) => ({
 });
 
 export const LESSONS = {
-  adult: ADULT_LESSONS.map((content) => createLesson('adult', content)),
-  child: CHILD_LESSONS.map((content) => createLesson('child', content)),
-  infant: INFANT_LESSONS.map((content) => createLesson('infant', content)),
+  adult: ADULT_LESSONS.map((content) => createLesson(AGE_GROUPS.adult, content)),
+  child: CHILD_LESSONS.map((content) => createLesson(AGE_GROUPS.child, content)),
+  infant: INFANT_LESSONS.map((content) => createLesson(AGE_GROUPS.infant, content)),
 };

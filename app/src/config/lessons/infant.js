@@ -6,6 +6,7 @@ export const INFANT_LESSONS = [
     subtitle: PROTOCOLS.infant.handText,
     images: [
       { name: 'hands-infant', caption: 'Both thumbs on the breastbone, hands round the chest.' },
+      { name: 'push-infant', caption: 'Press straight down with your thumbs only.' },
       { name: 'check-infant', caption: 'To check for a response, tap the sole of a foot. Never shake a baby.' },
     ],
     steps: [
@@ -24,7 +25,7 @@ export const INFANT_LESSONS = [
   {
     topic: 'depth',
     subtitle: 'One third of the chest',
-    images: [{ name: 'depth-infant', caption: 'The chest goes down about 4 cm.' }],
+    images: [{ name: 'depth-infant', caption: 'The chest goes down about 4 cm, then all the way back up.' }],
     steps: [
       'Press about **4 cm (1.5 in)**, at least one third of the depth of the chest.',
       'Relax your thumbs after each push, so that the chest comes all the way back up.',
@@ -40,7 +41,7 @@ export const INFANT_LESSONS = [
   {
     topic: 'breathing',
     subtitle: 'Cover the mouth and nose',
-    images: [{ name: 'breaths-infant', caption: 'Head level, chin lifted, mouth and nose covered together.' }],
+    images: [{ name: 'breaths-infant', caption: 'Head level, chin lifted. Your mouth covers both the mouth and the nose.' }],
     steps: [
       'Give breaths after **30 pushes** on your own, or after **15** if there are two of you.',
       'Keep the **head level**, with the face pointing straight up, and lift the chin.',
@@ -53,14 +54,16 @@ export const INFANT_LESSONS = [
       'Blowing hard.',
       'Trying more than twice before pushing again.',
     ],
-    europeanGuidance: 'European guidance starts with 5 breaths for every baby, also after drowning.',
+    guidelineNote:
+      'European guidance starts with 5 breaths for every baby, also after drowning. Where that guidance applies, the app counts them with you. You can change this under Guidelines in Settings.',
   },
   {
     topic: 'aed',
     subtitle: 'One pad front, one back',
     images: [
-      { name: 'aed-power', caption: 'Switching on an AED.' },
+      { name: 'aed-power', caption: 'Switch the AED on first. Its voice tells you what to do.' },
       { name: 'pads-infant', caption: 'One pad on the chest, one between the shoulder blades. They must not touch.' },
+      { name: 'aed-analyse', caption: 'Nobody holds or touches the baby while the AED analyses or shocks.' },
     ],
     steps: [
       '**Switch the AED on and follow its voice.** Uncover and dry the baby’s chest and back.',
