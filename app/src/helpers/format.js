@@ -18,16 +18,20 @@ export const formatEstimate = (text, isEstimate) => (isEstimate ? `≈ ${text}` 
 
 export const pluralize = (count, noun) => (count === 1 ? noun : `${noun}s`);
 
-export const formatCount = (count, noun) => `${count} ${pluralize(count, noun)}`;
+export const formatCount = (count, noun) => `${formatInteger(count)} ${pluralize(count, noun)}`;
 
-/** Formats `durationMs` in a single rounded unit, such as "14 s", "5 min" or "3 days". */
+const joinUnits = (majorText, minorCount, minorUnit) => (minorCount === 0 ? majorText : `${majorText} ${minorCount} ${minorUnit}`);
+
+/** Formats `durationMs` in its two largest units, such as "14 s", "2 min 28 s" or "3 days 2 h". */
 export const formatShortDuration = (durationMs) => {
   const seconds = Math.round(durationMs / 1000);
-  if (seconds < 120) return `${seconds} s`;
-  const minutes = Math.round(seconds / 60);
-  if (minutes < 120) return `${minutes} min`;
-  const hours = Math.round(minutes / 60);
-  return hours < 48 ? `${hours} h` : `${Math.round(hours / 24)} days`;
+  if (seconds < 60) return `${seconds} s`;
+  const minutes = Math.floor(seconds / 60);
+  if (minutes < 60) return joinUnits(`${minutes} min`, seconds % 60, 's');
+  const hours = Math.floor(minutes / 60);
+  if (hours < 24) return joinUnits(`${hours} h`, minutes % 60, 'min');
+  const days = Math.floor(hours / 24);
+  return joinUnits(formatCount(days, 'day'), hours % 24, 'h');
 };
 
 /** Returns `formatValue(value)`, or a dash if `value` is null. */

@@ -15,17 +15,20 @@ import SessionReport from '../components/session/SessionReport';
 import UnsavedNoteSheet from '../components/session/UnsavedNoteSheet';
 import { PROTOCOLS } from '../config/protocols';
 import { isNoteTooLong } from '../domain/note';
-import { useServices } from '../hooks/useServices';
+import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useSessionEvents } from '../hooks/useSessionEvents';
 import { shareHandoverSummary } from '../store/handoverThunks';
 import { selectRecord } from '../store/historySlice';
 import { saveNote } from '../store/historyThunks';
 import { showToast } from '../store/toastSlice';
 
+const NOTE_DISCARDED_TOAST = { tone: 'warning', message: 'The session was deleted, so the note was not saved.' };
+const SAVE_FAILED_TOAST = { tone: 'warning', message: 'Could not save the note. Free some space on this phone and try again.' };
+
 const SessionDetailScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
   const dispatch = useDispatch();
-  const { formatDateTime } = useServices().dateFormatter;
+  const dateFormatter = useDateFormatter();
   const record = useSelector((state) => selectRecord(state, sessionId));
   const { isLoading, events } = useSessionEvents(sessionId);
   const [draftNote, setDraftNote] = useState(null);
@@ -41,18 +44,20 @@ const SessionDetailScreen = ({ navigation, route }) => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
   useEffect(() => {
-    if (isDeleted && draftNote !== null)
-      dispatch(showToast({ tone: 'warning', message: 'The session was deleted, so the note was not saved.' }));
+    if (isDeleted && draftNote !== null) dispatch(showToast(NOTE_DISCARDED_TOAST));
   }, [dispatch, draftNote, isDeleted]);
 
   if (isDeleted) return <ScreenFrame />;
 
+  const note = draftNote ?? record.note;
+
   const saveDraft = async (onSaved) => {
-    if (await dispatch(saveNote(sessionId, draftNote))) {
+    const isSaved = await dispatch(saveNote(sessionId, draftNote));
+    if (isSaved) {
       setDraftNote((latestDraft) => (latestDraft === draftNote ? null : latestDraft));
       onSaved();
     } else {
-      dispatch(showToast({ tone: 'warning', message: 'Could not save the note. Free some space on this phone and try again.' }));
+      dispatch(showToast(SAVE_FAILED_TOAST));
     }
   };
 
@@ -74,19 +79,22 @@ const SessionDetailScreen = ({ navigation, route }) => {
       icon="share"
       label="Share handover summary"
       isDisabled={isLoading}
-      onPress={() => dispatch(shareHandoverSummary(record, events ?? []))}
+      onPress={() => dispatch(shareHandoverSummary({ ...record, note }, events))}
     />
   );
 
   return (
     <ScreenFrame overlay={unsavedNoteSheet || deleteSheet}>
-      <ScreenHeader title={`${PROTOCOLS[record.ageGroup].label} · ${formatDateTime(record.startedAt)}`} action={shareButton} />
+      <ScreenHeader
+        title={`${PROTOCOLS[record.ageGroup].label} · ${dateFormatter.formatDateTime(record.startedAt)}`}
+        action={shareButton}
+      />
       {isLoading ? (
         <LoadingState label="Loading session" />
       ) : (
         <ScreenBody>
           <SessionReport record={record} events={events} />
-          <NoteField note={draftNote ?? record.note} onChange={setDraftNote} />
+          <NoteField note={note} onChange={setDraftNote} />
           <Button label="Delete session" icon="trash-2" variant="dangerLink" onPress={() => setIsConfirmingDelete(true)} />
         </ScreenBody>
       )}

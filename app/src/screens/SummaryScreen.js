@@ -1,38 +1,37 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/common/Button';
 import Columns from '../components/common/Columns';
 import ConfirmSheet from '../components/common/ConfirmSheet';
-import ListRow from '../components/common/ListRow';
 import Notice from '../components/common/Notice';
-import RowGroup from '../components/common/RowGroup';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
-import MetricsCard from '../components/session/MetricsCard';
+import EmergencySummary from '../components/session/EmergencySummary';
 import NoteField from '../components/session/NoteField';
-import SummaryHero from '../components/session/SummaryHero';
+import PracticeSummary from '../components/session/PracticeSummary';
 import { isNoteTooLong } from '../domain/note';
-import { createSessionReport } from '../domain/session/report';
-import { shareHandoverSummary } from '../store/handoverThunks';
+import { useLiveReview } from '../hooks/useLiveReview';
 import { liveActions, selectLiveSession } from '../store/live/liveSlice';
-import { reopenLiveSession } from '../store/live/liveThunks';
-import { discardSession, saveSession } from '../store/live/saveThunks';
+import { discardSession, saveSession, saveSessionInBackground } from '../store/live/saveThunks';
 
-const METRIC_KEYS = ['duration', 'compressions', 'cycles', 'averageRate', 'handsOn', 'shocks'];
+const SAVE_STATUSES = { idle: 'idle', saving: 'saving', failed: 'failed' };
 
-const SummaryScreen = ({ navigation }) => {
+const getEventLog = (session) => session.eventLog;
+
+const SummaryScreen = () => {
   const dispatch = useDispatch();
   const session = useSelector(selectLiveSession);
-  const [saveStatus, setSaveStatus] = useState('idle');
+  const review = useLiveReview(getEventLog);
+  const [saveStatus, setSaveStatus] = useState(SAVE_STATUSES.idle);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const { record, events } = useMemo(() => createSessionReport(session), [session]);
+  const canSave = !isNoteTooLong(session.note);
 
   const handleSave = async () => {
-    setSaveStatus('saving');
+    setSaveStatus(SAVE_STATUSES.saving);
     const isSaved = await dispatch(saveSession(session));
-    if (!isSaved) setSaveStatus('failed');
+    if (!isSaved) setSaveStatus(SAVE_STATUSES.failed);
   };
 
   const deleteSheet = (
@@ -49,34 +48,24 @@ const SummaryScreen = ({ navigation }) => {
     <ScreenFrame overlay={isConfirmingDelete && deleteSheet}>
       <ScreenHeader title="Session summary" hasBackButton={false} />
       <ScreenBody>
-        <SummaryHero record={record} />
-        <MetricsCard record={record} events={events} metricKeys={METRIC_KEYS} />
-        <RowGroup>
-          <ListRow icon="rotate-ccw" title="Restart CPR" subtitle="Continues this session" onPress={() => dispatch(reopenLiveSession())} />
-          {!session.isPractice && (
-            <ListRow
-              icon="heart"
-              title="If they breathe normally"
-              subtitle="Recovery position and care"
-              onPress={() => navigation.navigate('RecoveryPosition')}
-            />
-          )}
-          <ListRow
-            icon="share"
-            title="Share handover summary"
-            subtitle="Times, shocks and counts as text"
-            onPress={() => dispatch(shareHandoverSummary(record, events))}
-          />
-        </RowGroup>
-        <NoteField note={session.note} onChange={(note) => dispatch(liveActions.setNote(note))} />
+        {session.isPractice ? <PracticeSummary review={review} canSave={canSave} /> : <EmergencySummary review={review} />}
+        <NoteField note={session.note} isLabelHidden onChange={(note) => dispatch(liveActions.setNote(note))} />
       </ScreenBody>
       <ScreenFooter>
-        {saveStatus === 'failed' && (
-          <Notice tone="danger" message="Could not save this session. Free some space on this phone and try again." />
+        {saveStatus === SAVE_STATUSES.failed && (
+          <Notice tone="danger" message="Could not save this session. Free some space on this phone and try again.">
+            <Button
+              label="Go to Home and save later"
+              variant="inverse"
+              size="pill"
+              isDisabled={!canSave}
+              onPress={() => dispatch(saveSessionInBackground(session))}
+            />
+          </Notice>
         )}
         <Columns weights={[1, 2]}>
           <Button label="Delete" variant="dangerSecondary" onPress={() => setIsConfirmingDelete(true)} />
-          <Button label="Save" isDisabled={isNoteTooLong(session.note)} isBusy={saveStatus === 'saving'} onPress={handleSave} />
+          <Button label="Save" isDisabled={!canSave} isBusy={saveStatus === SAVE_STATUSES.saving} onPress={handleSave} />
         </Columns>
       </ScreenFooter>
     </ScreenFrame>

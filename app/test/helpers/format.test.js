@@ -13,9 +13,11 @@ it.each([
 it.each([
   [14400, '14 s'],
   [120000, '2 min'],
-  [10800000, '3 h'],
+  [148000, '2 min 28 s'],
+  [59600, '1 min'],
+  [11100000, '3 h 5 min'],
   [2592000000, '30 days'],
-])('formats %i ms in one unit as %s', (durationMs, expectedText) => {
+])('formats %i ms with units as %s', (durationMs, expectedText) => {
   expect(formatShortDuration(durationMs)).toBe(expectedText);
 });
 

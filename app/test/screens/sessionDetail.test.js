@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { openAedGuide } from '../../src/domain/session/aedGuide';
+import { recordCirculation } from '../../src/domain/session/decisions';
+import { endAtLastObservation } from '../../src/domain/session/lifecycle';
 import { pauseSession, resumeSession } from '../../src/domain/session/pause';
 import { editSessionRecord } from '../../src/domain/sessionRecord';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { launchSignedIn } from '../support/accountScreen';
 import { setForeground, enterText, launchApp, pressButton, pressButtons } from '../support/app';
-import { addCompressions, elapseTime } from '../support/liveSession';
+import { addCompressions, elapseTime, skipTime } from '../support/liveSession';
 import { buildSavedSession } from '../support/savedSession';
 
 const NOTE_LABEL = 'Note (optional)';
@@ -20,19 +23,38 @@ describe('the report', () => {
     await openDetail({ steps: [addCompressions(compressionCount), elapseTime(10000)] });
 
     expect(screen.getByLabelText('In target: Not measured')).toBeOnTheScreen();
-    expect(screen.getByText('No rate was measured in this session.')).toBeOnTheScreen();
   });
 
   it('describes the chart in text', async () => {
-    await openDetail({ steps: [addCompressions(5, 600), elapseTime(5000), addCompressions(5, 500)] });
+    await openDetail({ steps: [addCompressions(14, 600), elapseTime(12000), addCompressions(14, 500)] });
 
-    expect(screen.getByText('From 100 to 120 per minute, with 1 break and 0 shocks.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('From 100 to 120 per minute. 1 pause over 10 seconds.')).toBeOnTheScreen();
+  });
+
+  it('charts a paced session without a rate or a pause', async () => {
+    await openDetail({ steps: [elapseTime(60000)] });
+
+    expect(screen.getByLabelText('No rate was measured. 0 pauses over 10 seconds.')).toBeOnTheScreen();
+    expect(screen.getByText('Paced')).toBeOnTheScreen();
+  });
+
+  it('does not call normal breathing a pulse', async () => {
+    await openDetail({ steps: [addCompressions(20), recordCirculation, elapseTime(10000)] });
+
+    expect(screen.getAllByText('Breathing normally')).toHaveLength(2);
+    expect(screen.queryByText(/pulse/i)).not.toBeOnTheScreen();
+  });
+
+  it('says what was not recorded', async () => {
+    await openDetail({ steps: [addCompressions(20), skipTime(64000), openAedGuide, endAtLastObservation] });
+
+    expect(screen.getByText('1 min 4 s not recorded. AED outcome not recorded. End not recorded.')).toBeOnTheScreen();
   });
 
   it('groups the cycles of 6,600 compressions', async () => {
     await openDetail({ steps: [addCompressions(6600)] });
 
-    expect(screen.getByText('Cycles 1–220 completed')).toBeOnTheScreen();
+    expect(screen.getByText('220 cycles completed')).toBeOnTheScreen();
   });
 
   it('expands a long timeline on request', async () => {
@@ -105,6 +127,12 @@ describe('an edited note', () => {
 
     expect(screen.getByText(/Could not save the note/)).toBeOnTheScreen();
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Edited');
+  });
+
+  it('is shared as it is shown', async () => {
+    await pressButton('Share handover summary');
+
+    expect(device.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining('Note: Edited'));
   });
 
   it('does not prevent deleting the session', async () => {

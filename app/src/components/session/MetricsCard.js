@@ -1,37 +1,31 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, TEXT_VARIANTS } from '../../config/theme';
-import { calculateEventMetrics } from '../../domain/metrics';
+import { describeEstimate, describeFigures } from '../../config/review/figures';
+import { PACES } from '../../config/sessionModel';
+import { SPACING } from '../../config/theme';
 import { classifyRate } from '../../domain/rate';
-import { describeEstimate, describeMetrics, NOT_MEASURED } from '../../domain/sessionDescription';
 import { useHasLargeText } from '../../hooks/useLayout';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import { PACE_STYLES } from '../live/paceStyles';
 
-const COLUMN_WIDTHS = ['35%', '35%', '29%'];
+const COLUMN_WIDTHS = ['34%', '35%', '30%'];
 
-/** Shows the metrics whose keys in `describeMetrics` are `metricKeys`, or all of them by default. */
-const MetricsCard = ({ record, events, metricKeys }) => {
+/** Shows the figures whose keys in `describeFigures` are `figureKeys`. The sentences of `caveats` follow that on any estimate. */
+const MetricsCard = ({ review, figureKeys, caveats = [] }) => {
   const hasLargeText = useHasLargeText();
-  const eventMetrics = useMemo(() => calculateEventMetrics(events), [events]);
-  const metrics = describeMetrics(record, eventMetrics);
-  const estimateText = describeEstimate(record);
-  const valueColors = { averageRate: PACE_STYLES[classifyRate(record.avgRate)]?.color };
+  const figures = describeFigures(review);
+  const caption = [describeEstimate(review), ...caveats].filter(Boolean).join(' ');
+  const isWarningByKey = {
+    averageRate: [PACES.slow, PACES.fast].includes(classifyRate(review.record.avgRate)),
+    longestPause: review.metrics.longestPause?.isOverLimit,
+  };
 
-  const renderMetric = (key, index) => {
-    const { label, value } = metrics[key];
-    const valueProps =
-      value === NOT_MEASURED ? { variant: 'caption', weight: 'semiBold', style: styles.missingValue } : { variant: 'figure' };
+  const renderFigure = (key, index) => {
+    const { label, value, text } = figures[key];
+    const width = hasLargeText ? '100%' : COLUMN_WIDTHS[index % COLUMN_WIDTHS.length];
     return (
-      <View
-        key={key}
-        accessible
-        aria-label={`${label}: ${value}`}
-        style={{ width: hasLargeText ? '100%' : COLUMN_WIDTHS[index % COLUMN_WIDTHS.length] }}
-      >
-        <AppText color={valueColors[key]} numberOfLines={1} adjustsFontSizeToFit {...valueProps}>
-          {value}
+      <View key={key} accessible aria-label={`${label}: ${value ?? text ?? 'None'}`} style={{ width }}>
+        <AppText variant="heading" color={isWarningByKey[key] ? 'warning' : 'text'}>
+          {value ?? '–'}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {label}
@@ -41,20 +35,23 @@ const MetricsCard = ({ record, events, metricKeys }) => {
   };
 
   return (
-    <Card>
-      <View style={styles.grid}>{(metricKeys ?? Object.keys(metrics)).map(renderMetric)}</View>
-      {estimateText && (
-        <AppText variant="caption" color="textMuted">
-          {estimateText}
+    <View style={styles.container}>
+      <Card>
+        <View style={styles.grid}>{figureKeys.map(renderFigure)}</View>
+      </Card>
+      {caption !== '' && (
+        <AppText variant="caption" color="textMuted" style={styles.caption}>
+          {caption}
         </AppText>
       )}
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginRight: -SPACING.md },
-  missingValue: { lineHeight: TEXT_VARIANTS.figure.lineHeight },
+  container: { gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginRight: -SPACING.md, marginVertical: -SPACING.xs },
+  caption: { paddingHorizontal: SPACING.xs },
 });
 
 export default MetricsCard;

@@ -6,11 +6,11 @@ import AppText from '../common/AppText';
 import TextField from '../common/TextField';
 
 /** The input has no `maxLength`, which would truncate pasted text silently and count an emoji as two characters. */
-const NoteField = ({ note, onChange }) => {
+const NoteField = ({ note, isLabelHidden = false, onChange }) => {
   const noteLength = getNoteLength(note);
   const error = isNoteTooLong(note) ? `Remove ${formatCount(noteLength - MAX_NOTE_LENGTH, 'character')} to save this note.` : null;
 
-  const counter = (
+  const counter = noteLength > 0 && (
     <AppText variant="caption" color={error ? 'dangerText' : 'textMuted'} isTabular style={styles.counter}>
       {noteLength} / {MAX_NOTE_LENGTH}
     </AppText>
@@ -19,7 +19,8 @@ const NoteField = ({ note, onChange }) => {
   return (
     <TextField
       label="Note (optional)"
-      placeholder="What happened? Leave out names."
+      isLabelHidden={isLabelHidden}
+      placeholder={isLabelHidden ? 'Add a note (optional). Leave out names.' : 'What happened? Leave out names.'}
       multiline
       value={note}
       error={error}

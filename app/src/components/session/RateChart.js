@@ -2,44 +2,50 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import { TARGET_RATE } from '../../domain/rate';
-import { buildRateChart } from '../../domain/rateChart';
+import { buildRateChart } from '../../domain/review/rateChart';
 import { formatCount } from '../../helpers/format';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import RatePlot from './RatePlot';
+import ChartCanvas from './ChartCanvas';
+import StripLegend from './StripLegend';
 
 const INITIAL_WIDTH = 300;
 
-const describeChart = (chart) => {
-  if (chart === null) return 'No rate was measured in this session.';
-  const { minRate, maxRate, runs, shocks, endMs, plotEndMs } = chart;
-  const range = minRate === maxRate ? `Steady at ${minRate}` : `From ${minRate} to ${maxRate}`;
-  const caveat = plotEndMs < endMs ? ' Long breaks are drawn shorter.' : '';
-  return `${range} per minute, with ${formatCount(runs.length - 1, 'break')} and ${formatCount(shocks.length, 'shock')}.${caveat}`;
+const describeRateRange = (ratePlot) => {
+  if (ratePlot === null) return 'No rate was measured';
+  const { minRate, maxRate } = ratePlot;
+  return minRate === maxRate ? `Steady at ${minRate} per minute` : `From ${minRate} to ${maxRate} per minute`;
 };
 
-const RateChart = ({ events }) => {
+const RateChart = ({ review }) => {
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const chart = useMemo(() => buildRateChart(events), [events]);
+  const chart = useMemo(() => buildRateChart(review), [review]);
+  const description = `${describeRateRange(chart.ratePlot)}. ${formatCount(review.metrics.longPauseCount, 'pause')} over 10 seconds.`;
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <AppText role="heading" variant="label">
-          Rate over time
+          Rate and pauses
         </AppText>
-        <AppText variant="caption" color="textMuted">
-          Target {TARGET_RATE.min}–{TARGET_RATE.max} per min
+        <AppText variant="secondary" color="textMuted">
+          {chart.ratePlot ? `Target ${TARGET_RATE.min}–${TARGET_RATE.max}` : 'Rate not measured'}
         </AppText>
       </View>
-      {chart && (
-        <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}>
-          <RatePlot chart={chart} width={width} />
-        </View>
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
+      >
+        <ChartCanvas chart={chart} width={width} />
+      </View>
+      <StripLegend review={review} />
+      {chart.hasShortenedGap && (
+        <AppText variant="caption" color="textMuted">
+          Gaps of over 5 minutes are drawn shorter.
+        </AppText>
       )}
-      <AppText variant="caption" color="textMuted">
-        {describeChart(chart)}
-      </AppText>
     </Card>
   );
 };

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeSetup, listOmissions } from '../../config/review/figures';
 import { SPACING } from '../../config/theme';
-import { describeSetup } from '../../domain/sessionDescription';
+import { buildReview } from '../../domain/review';
 import AppText from '../common/AppText';
 import Notice from '../common/Notice';
 import PracticeBadge from '../common/PracticeBadge';
@@ -9,6 +10,8 @@ import SyncLabel from '../history/SyncLabel';
 import MetricsCard from './MetricsCard';
 import RateChart from './RateChart';
 import Timeline from './Timeline';
+
+const FIGURE_KEYS = ['duration', 'compressions', 'cycles', 'averageRate', 'inTarget', 'shocks', 'handsOn', 'longestPause', 'firstShock'];
 
 const describeRejection = ({ code, field }) => {
   if (code === 'events_unreadable') return 'Its timeline could not be read on this phone.';
@@ -19,31 +22,35 @@ const describeRejection = ({ code, field }) => {
 };
 
 /** The read-only part of Session Detail. `events` is null if they could not be read. */
-const SessionReport = ({ record, events }) => (
-  <>
-    <View style={styles.attributes}>
-      <AppText variant="caption" weight="semiBold" color="textMuted">
-        {describeSetup(record)}
-      </AppText>
-      {record.isPractice && <PracticeBadge />}
-      <SyncLabel record={record} />
-    </View>
-    {record.rejection && <Notice tone="warning" message={`This session is not backed up. ${describeRejection(record.rejection)}`} />}
-    <MetricsCard record={record} events={events ?? []} />
-    {events === null ? (
-      <Notice tone="warning" message="The chart and timeline of this session could not be read." />
-    ) : (
-      <>
-        <RateChart events={events} />
-        <Timeline events={events} />
-      </>
-    )}
-  </>
-);
+const SessionReport = ({ record, events }) => {
+  const review = buildReview({ record, events });
+
+  return (
+    <>
+      <View style={styles.attributes}>
+        <AppText variant="caption" weight="semiBold" color="textMuted">
+          {describeSetup(record)}
+        </AppText>
+        {record.isPractice && <PracticeBadge />}
+        <SyncLabel record={record} />
+      </View>
+      {record.rejection && <Notice tone="warning" message={`This session is not backed up. ${describeRejection(record.rejection)}`} />}
+      <MetricsCard review={review} figureKeys={FIGURE_KEYS} caveats={listOmissions(review)} />
+      {events === null ? (
+        <Notice tone="warning" message="The chart and timeline of this session could not be read." />
+      ) : (
+        <>
+          {review.metrics.handsOn && <RateChart review={review} />}
+          <Timeline entries={review.timeline} />
+        </>
+      )}
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   attributes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
 });
 
-// Memoised, so that typing in the note does not process the events again.
+// Memoized, so that typing in the note does not process the events again.
 export default memo(SessionReport);

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { describeEntry } from '../../config/review/entries';
+import { SPACING } from '../../config/theme';
+import AppText from '../common/AppText';
+import IconTile from '../common/IconTile';
+
+/** `time` is the formatted time of `entry`. */
+const TimelineRow = ({ entry, time, style }) => {
+  const { icon, label, detail, isWarning } = describeEntry(entry);
+  const color = entry.isUndone ? 'textMuted' : 'text';
+
+  return (
+    <View accessible style={[styles.row, style]}>
+      <AppText variant="secondary" color="textMuted" isTabular style={styles.time}>
+        {time}
+      </AppText>
+      <IconTile name={icon} size={30} color={color} backgroundColor="surfaceMuted" isRound />
+      <AppText
+        variant="secondary"
+        weight={isWarning ? 'semiBold' : 'regular'}
+        color={isWarning ? 'warning' : 'textMuted'}
+        style={styles.text}
+      >
+        <AppText variant="secondary" weight="semiBold" color={color} style={entry.isUndone && styles.undone}>
+          {label}
+        </AppText>
+        {detail && ` · ${detail}`}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
+  time: { minWidth: 54 },
+  text: { flex: 1 },
+  undone: { textDecorationLine: 'line-through' },
+});
+
+export default TimelineRow;
