@@ -5,8 +5,10 @@ import { after, before, beforeEach, describe, it } from 'node:test';
 import { createTemporaryDatabase, startDevApi } from './startDevApi.js';
 
 const { createBackupApi } = await import('../../app/src/api/backupApi.js');
-const { pauseSession, resumeSession } = await import('../../app/src/domain/session/lifecycle.js');
-const { createFakeBackupApi, SIGN_IN_CODE } = await import('../../app/test/fakes/fakeBackupApi.js');
+const { pauseSession, resumeSession } = await import('../../app/src/domain/session/pause.js');
+const { omitPhoneFields } = await import('../../app/src/domain/sessionRecord.js');
+const { createFakeBackupApi } = await import('../../app/test/fakes/fakeBackupApi.js');
+const { SIGN_IN_CODE } = await import('../../app/test/fakes/fakeBackupServer.js');
 const { addCompressions, skipTime } = await import('../../app/test/support/liveSession.js');
 const { buildSavedSession } = await import('../../app/test/support/savedSession.js');
 
@@ -27,7 +29,7 @@ const startRealApi = async () => {
 
 const startFakeApi = () => ({ api: createFakeBackupApi(), getCode: () => SIGN_IN_CODE, stop() {} });
 
-const omitPhoneFields = ({ record: { owner, syncState, rejection, failedUploadCount, ...record }, events }) => ({ record, events });
+const getServerCopy = ({ record, events }) => ({ record: omitPhoneFields(record), events });
 
 const describeContract = (title, startApi) =>
   describe(title, () => {
@@ -81,7 +83,7 @@ const describeContract = (title, startApi) =>
 
           await api.putSession(token, session);
 
-          assert.deepEqual(await listFirstPage(), [omitPhoneFields(session)]);
+          assert.deepEqual(await listFirstPage(), [getServerCopy(session)]);
         });
       }
 
@@ -105,7 +107,7 @@ const describeContract = (title, startApi) =>
         const session = buildSavedSession();
         await api.putSession(token, session);
 
-        assert.equal(await api.putSession(token, session), null);
+        assert.deepEqual(await api.putSession(token, session), { isApplied: true, conflictingSession: null });
       });
 
       for (const [description, updatedAt] of Object.entries({ 'an earlier': EARLIER, 'an equal': LATER })) {
@@ -113,9 +115,9 @@ const describeContract = (title, startApi) =>
           const storedSession = buildSavedSession({ updatedAt: LATER });
           await api.putSession(token, storedSession);
 
-          const winner = await api.putSession(token, buildSavedSession({ id: storedSession.record.id, note: 'Loses', updatedAt }));
+          const result = await api.putSession(token, buildSavedSession({ id: storedSession.record.id, note: 'Loses', updatedAt }));
 
-          assert.deepEqual(winner, omitPhoneFields(storedSession));
+          assert.deepEqual(result, { isApplied: false, conflictingSession: getServerCopy(storedSession) });
         });
       }
 
@@ -133,7 +135,37 @@ const describeContract = (title, startApi) =>
 
         await api.putSession(token, oldEdit);
 
-        assert.deepEqual((await api.listSessions(token, nextSince)).sessions, [omitPhoneFields(oldEdit)]);
+        assert.deepEqual((await api.listSessions(token, nextSince)).sessions, [getServerCopy(oldEdit)]);
+      });
+
+      it('returns unknown fields and event types by id', async () => {
+        const session = { ...buildSavedSession({ laterField: [1] }), events: [{ at: 1, type: 'later_type', value: null, depthMm: 52 }] };
+
+        await api.putSession(token, session);
+
+        assert.deepEqual(await api.getSession(token, session.record.id), getServerCopy(session));
+      });
+
+      it('returns null for an id that the account does not hold', async () => {
+        assert.equal(await api.getSession(token, randomUUID()), null);
+      });
+
+      describe('the index', () => {
+        const [firstId, secondId] = [randomUUID(), randomUUID()].sort();
+        const ENTRIES = [
+          { id: firstId, updatedAt: LATER, deleted: false },
+          { id: secondId, updatedAt: EARLIER, deleted: true },
+        ];
+
+        beforeEach(() => Promise.all(ENTRIES.map((entry) => api.putSession(token, buildSavedSession(entry)))));
+
+        it('lists sessions and tombstones by id', async () => {
+          assert.deepEqual(await api.listIndex(token, null), { entries: ENTRIES, nextAfter: null });
+        });
+
+        it('continues after an id', async () => {
+          assert.deepEqual(await api.listIndex(token, firstId), { entries: [ENTRIES[1]], nextAfter: null });
+        });
       });
 
       it('lists no session of another user', async () => {

@@ -1,36 +1,45 @@
 import { create as createAxios } from 'axios';
 import { ApiError } from './ApiError';
-import { deserializeSession, serializeSession } from './sessionPayload';
+import { deserializePage, deserializeSession, deserializeUploadResult, serializeSession } from './sessionPayload';
 
 const REQUEST_TIMEOUT_MS = 10000;
+const API_HEADER_NAME = 'steady-cpr-api';
 
-const createApiError = (response) =>
-  new ApiError({
-    status: response?.status,
-    code: response?.data?.error?.code,
-    field: response?.data?.error?.field,
-    retryAfterSec: Number(response?.headers['retry-after']) || null,
-  });
+const createApiError = ({ status, data, headers }) =>
+  new ApiError({ status, code: data?.error?.code, field: data?.error?.field, retryAfterSec: Number(headers['retry-after']) || null });
 
 export const isApiUrlAllowed = (url, { isDevelopment }) => Boolean(url) && (isDevelopment || url.startsWith('https://'));
 
 /** Returns the client of the backup API at `baseUrl`. Every method rejects with an ApiError. A session is `{ record, events }`. */
 export const createBackupApi = ({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) => {
-  const client = createAxios({ baseURL: baseUrl, timeout: timeoutMs });
+  const client = createAxios({
+    baseURL: baseUrl,
+    timeout: timeoutMs,
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+    validateStatus: () => true,
+  });
 
-  const sendRequest = async ({ token, ...config }) => {
+  const fetchResponse = async ({ token, headers, ...config }) => {
     // On iOS `timeout` limits only idle time, so the whole request also has a deadline.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
+    const tokenHeaders = token ? { Authorization: `Bearer ${token}` } : {};
     try {
-      const headers = token ? { Authorization: `Bearer ${token}` } : {};
-      const response = await client.request({ ...config, headers, signal: controller.signal });
-      return response.data;
-    } catch (error) {
-      throw createApiError(error.response);
+      return await client.request({ ...config, headers: { ...headers, ...tokenHeaders }, signal: controller.signal });
+    } catch (cause) {
+      throw new ApiError({ status: null, cause });
     } finally {
       clearTimeout(timer);
     }
+  };
+
+  const sendRequest = async (config) => {
+    const response = await fetchResponse(config);
+    // A response without the header comes from a proxy or a captive portal, so its status says nothing about the request.
+    if (!response.headers[API_HEADER_NAME]) throw new ApiError({ status: null });
+    if (response.status >= 300) throw createApiError(response);
+    return response.data;
   };
 
   return {
@@ -40,16 +49,30 @@ export const createBackupApi = ({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) => 
 
     revokeToken: (token) => sendRequest({ method: 'post', url: '/auth/sign-out', token }),
 
-    /** Resolves with null if `session` was stored, or with the server's version if that one won. */
     async putSession(token, session) {
-      const result = await sendRequest({ method: 'put', url: `/sessions/${session.record.id}`, data: serializeSession(session), token });
-      return result.applied ? null : deserializeSession(result.session);
+      const url = `/sessions/${session.record.id}`;
+      const result = await sendRequest({ method: 'put', url, data: serializeSession(session), token });
+      return deserializeUploadResult(result);
+    },
+
+    /** Resolves with null if the account holds no session with `id` that this release can read. */
+    async getSession(token, id) {
+      try {
+        const payload = await sendRequest({ method: 'get', url: `/sessions/${id}`, token });
+        return deserializeSession(payload);
+      } catch (error) {
+        if (error.code === 'session_not_found') return null;
+        throw error;
+      }
     },
 
     async listSessions(token, since) {
       const page = await sendRequest({ method: 'get', url: '/sessions', params: { since }, token });
-      return { ...page, sessions: page.sessions.map(deserializeSession) };
+      return deserializePage(page);
     },
+
+    /** Resolves with `{ entries, nextAfter }`. An entry is `{ id, updatedAt, deleted }`. */
+    listIndex: (token, after) => sendRequest({ method: 'get', url: '/sessions/index', params: { after }, token }),
 
     deleteAccount: (token) => sendRequest({ method: 'delete', url: '/account', token }),
 

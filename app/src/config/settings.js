@@ -26,3 +26,6 @@ export const settingsSchema = z.looseObject({
 });
 
 export const DEFAULT_SETTINGS = settingsSchema.parse({});
+
+/** Applies while the stored settings cannot be read, because they may hold an opt-out. */
+export const FALLBACK_SETTINGS = { ...DEFAULT_SETTINGS, diagnosticsOn: false };

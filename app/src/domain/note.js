@@ -8,7 +8,7 @@ export const getNoteLength = (note) => [...note].length;
 
 export const isNoteTooLong = (note) => getNoteLength(note) > MAX_NOTE_LENGTH;
 
-/** Returns a note that the API accepts. Forms refuse to save an overlong note, so truncation affects only a recovered draft. */
+/** Returns a note that the API accepts. `createSavedRecord` keeps the full text of a draft that this truncates. */
 export const sanitizeNote = (note) =>
   [...note]
     .filter((codePoint) => !INVALID_CODE_POINT.test(codePoint))

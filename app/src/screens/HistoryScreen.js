@@ -1,32 +1,32 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import HistoryNotices from '../components/account/HistoryNotices';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import LoadingState from '../components/common/LoadingState';
-import Notice from '../components/common/Notice';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
 import HistoryList from '../components/history/HistoryList';
-import { CONTENT_COLUMN, SPACING } from '../config/theme';
-import { formatCount } from '../helpers/format';
-import { selectIsSignedIn } from '../store/backup/accountSlice';
-import { selectHistoryStatus, selectUnreadableCount, selectVisibleRecords } from '../store/historySlice';
+import { selectCurrentOwner } from '../store/backup/accountSlice';
+import { selectIsRestoreIncomplete } from '../store/backup/backupSelectors';
+import { requestManualBackup, selectIsBackupRunning } from '../store/backup/backupSlice';
+import { HISTORY_STATUSES, selectHistoryStatus, selectVisibleRecords } from '../store/historySlice';
 import { loadHistory } from '../store/historyThunks';
 
 const HistoryScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const status = useSelector(selectHistoryStatus);
-  const isSignedIn = useSelector(selectIsSignedIn);
+  const owner = useSelector(selectCurrentOwner);
   const records = useSelector(selectVisibleRecords);
-  const unreadableCount = useSelector(selectUnreadableCount);
+  const isRestoreIncomplete = useSelector(selectIsRestoreIncomplete);
+  const isBackupRunning = useSelector(selectIsBackupRunning);
 
   useEffect(() => {
     dispatch(loadHistory());
   }, [dispatch]);
 
   const renderContent = () => {
-    if (status === 'failed') {
+    if (status === HISTORY_STATUSES.failed) {
       return (
         <EmptyState
           icon="alert-triangle"
@@ -38,8 +38,21 @@ const HistoryScreen = ({ navigation }) => {
         />
       );
     }
-    if (status !== 'loaded') return <LoadingState label="Loading history" />;
+    if (status !== HISTORY_STATUSES.loaded) return <LoadingState label="Loading history" />;
     if (records.length > 0) return <HistoryList records={records} />;
+    if (isRestoreIncomplete && isBackupRunning) return <LoadingState label="Restoring sessions" />;
+    if (isRestoreIncomplete) {
+      return (
+        <EmptyState
+          icon="cloud-off"
+          isWarning
+          title="Could not restore your sessions"
+          message="Anything you backed up is still in your account. We will try again."
+          actionLabel="Try again"
+          onAction={() => dispatch(requestManualBackup())}
+        />
+      );
+    }
     return (
       <EmptyState
         icon="clock"
@@ -48,7 +61,7 @@ const HistoryScreen = ({ navigation }) => {
         actionLabel="Open Training"
         onAction={() => navigation.navigate('Training')}
       >
-        {!isSignedIn && (
+        {owner === null && (
           <Button label="Sign in to restore sessions" variant="link" size="inline" onPress={() => navigation.navigate('Account')} />
         )}
       </EmptyState>
@@ -58,18 +71,10 @@ const HistoryScreen = ({ navigation }) => {
   return (
     <ScreenFrame>
       <ScreenHeader title="History" />
-      {unreadableCount > 0 && (
-        <View style={styles.notice}>
-          <Notice tone="warning" message={`${formatCount(unreadableCount, 'session')} could not be read. Nothing has been deleted.`} />
-        </View>
-      )}
+      <HistoryNotices />
       {renderContent()}
     </ScreenFrame>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: { ...CONTENT_COLUMN, paddingBottom: SPACING.sm },
-});
 
 export default HistoryScreen;

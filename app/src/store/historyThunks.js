@@ -1,48 +1,42 @@
 import { sanitizeNote } from '../domain/note';
 import { createSessionReport } from '../domain/session/report';
-import { createSavedRecord, editSessionRecord } from '../domain/sessionRecord';
-import { getDeletionChange } from '../domain/sync';
-import { selectOwner } from './backup/accountSlice';
+import { createSavedRecord, createTombstone, editNote, removeUnsavedNote } from '../domain/sessionRecord';
+import { createWrite, NO_CHANGE, REMOVAL } from '../domain/storageChange';
+import { isOwnedByOtherEmail } from '../domain/sync';
+import { selectCurrentOwner } from './backup/accountSlice';
 import { requestBackup } from './backup/backupSlice';
-import { removeRecord, selectAllRecords, selectHistoryStatus, setAllRecords, setHistoryStatus, setRecord } from './historySlice';
+import { HISTORY_STATUSES, selectHistoryStatus, setAllRecords, setHistoryStatus } from './historySlice';
+import { changeSession } from './historyWriteThunks';
 
-/** Reads the records once per launch. After that, `changeSession` keeps the slice current. */
+/** Reads the records once per launch. After that, each write keeps the slice current. */
 export const loadHistory =
   () =>
   async (dispatch, getState, { diagnostics, sessionRepository }) => {
-    if (selectHistoryStatus(getState()) === 'loaded') return;
-    dispatch(setHistoryStatus('loading'));
+    if (selectHistoryStatus(getState()) === HISTORY_STATUSES.loaded) return;
+    dispatch(setHistoryStatus(HISTORY_STATUSES.loading));
     const result = await diagnostics.captureErrors('history_read_failed', sessionRepository.listRecords);
-    dispatch(result ? setAllRecords(result) : setHistoryStatus('failed'));
+    dispatch(result ? setAllRecords(result) : setHistoryStatus(HISTORY_STATUSES.failed));
   };
 
-/** Calls `changeSession` of the session repository and mirrors the result in the slice. */
-export const changeSession =
-  (id, getChange) =>
-  async (dispatch, _getState, { sessionRepository }) => {
-    const record = await sessionRepository.changeSession(id, getChange);
-    dispatch(record ? setRecord(record) : removeRecord(id));
+/** Resolves with false if the removal failed. */
+export const removeCheckpoint =
+  (sessionId) =>
+  async (_dispatch, _getState, { checkpointRepository, diagnostics }) => {
+    try {
+      await checkpointRepository.removeCheckpoint(sessionId);
+      return true;
+    } catch (error) {
+      diagnostics.reportError('checkpoint_write_failed', error);
+      return false;
+    }
   };
 
-/** Like `changeSession`, but does nothing if the session no longer exists. */
-export const changeExistingSession = (id, getChange) => changeSession(id, (record) => record && getChange(record));
-
-/** Applies `getChange` to each loaded session for which `isMatch(record)` is true. A failed write is reported and does not reject. */
-export const changeMatchingSessions =
-  (isMatch, getChange) =>
-  (dispatch, getState, { diagnostics }) => {
-    const records = selectAllRecords(getState()).filter(isMatch);
-    return diagnostics.captureErrors('session_write_failed', () =>
-      Promise.all(records.map(({ id }) => dispatch(changeExistingSession(id, getChange))))
-    );
-  };
-
-/** Dispatches `changeThunk` and requests a backup. Resolves with false if the write failed. */
+/** Applies `getChange` and requests a backup. Resolves with false if the write failed. */
 const commitUserChange =
-  (changeThunk) =>
+  (id, getChange) =>
   async (dispatch, _getState, { diagnostics }) => {
     try {
-      await dispatch(changeThunk);
+      await dispatch(changeSession(id, getChange));
     } catch (error) {
       diagnostics.reportError('session_write_failed', error);
       return false;
@@ -51,17 +45,46 @@ const commitUserChange =
     return true;
   };
 
-/** Saves the ended live `session`. It is idempotent, because a kill after the save leaves the checkpoint to be saved again. */
-export const addToHistory = (session) => (dispatch, getState) => {
+/** Like `commitUserChange`, but changes nothing if the session is deleted, or hidden from the current account. */
+const changeVisibleSession = (id, getChange) => (dispatch, getState) => {
+  const isVisible = (record) => record !== null && !record.deleted && !isOwnedByOtherEmail(record, selectCurrentOwner(getState()));
+  const getCheckedChange = (record) => (isVisible(record) ? getChange(record) : NO_CHANGE);
+  return dispatch(commitUserChange(id, getCheckedChange));
+};
+
+/** Saves the ended live `session` for `owner`, by default the current account. A repeated call changes nothing. */
+export const addToHistory = (session, options) => (dispatch, getState) => {
+  const { owner = selectCurrentOwner(getState()) } = options ?? {};
   const report = createSessionReport(session);
-  const record = createSavedRecord(report.record, { owner: selectOwner(getState()), nowMs: Date.now() });
-  const getChange = (storedRecord) => (storedRecord ? null : { record, events: report.events });
-  return dispatch(commitUserChange(changeSession(session.id, getChange)));
+  const record = createSavedRecord(report.record, { owner, nowMs: Date.now(), draftNote: session.note });
+  const getChange = (storedRecord) => (storedRecord ? NO_CHANGE : createWrite(record, report.events));
+  return dispatch(commitUserChange(session.id, getChange));
 };
 
 export const saveNote = (id, note) =>
-  commitUserChange(
-    changeExistingSession(id, (record) => ({ record: editSessionRecord(record, { note: sanitizeNote(note) }, Date.now()) }))
-  );
+  changeVisibleSession(id, (record) => {
+    const editedRecord = editNote(record, sanitizeNote(note), Date.now());
+    return createWrite(editedRecord);
+  });
 
-export const deleteSession = (id) => commitUserChange(changeExistingSession(id, (record) => getDeletionChange(record, Date.now())));
+export const dismissUnsavedNote = (id, text) => changeVisibleSession(id, (record) => createWrite(removeUnsavedNote(record, text)));
+
+/** Leaves a tombstone if the server or a checkpoint may still hold the session, so that neither can bring it back. */
+export const deleteSession = (id) => async (dispatch) => {
+  const isCheckpointRemoved = await dispatch(removeCheckpoint(id));
+  const getChange = (record) => {
+    const needsTombstone = Boolean(record.owner) || !isCheckpointRemoved;
+    return needsTombstone ? createWrite(createTombstone(record, Date.now())) : REMOVAL;
+  };
+  return dispatch(changeVisibleSession(id, getChange));
+};
+
+/** Removes the checkpoint of the unsaved live `session`, or else hides it behind a tombstone. Resolves with false if both failed. */
+export const deleteUnsavedSession = (session) => async (dispatch) => {
+  if (await dispatch(removeCheckpoint(session.id))) return true;
+
+  const report = createSessionReport(session);
+  const record = createSavedRecord(report.record, { owner: null, nowMs: Date.now() });
+  const tombstone = createTombstone(record, Date.now());
+  return dispatch(commitUserChange(session.id, () => createWrite(tombstone)));
+};

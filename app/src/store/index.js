@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { accountReducer } from './backup/accountSlice';
 import { addBackupListeners } from './backup/backupListeners';
 import { backupReducer } from './backup/backupSlice';
+import { signInReducer } from './backup/signInSlice';
 import { callReducer } from './callSlice';
 import { countryReducer } from './countrySlice';
 import { historyReducer } from './historySlice';
@@ -13,7 +14,7 @@ import { addMetronomeListeners } from './live/metronomeListeners';
 import { addUnattendedSessionListener } from './live/unattendedSessionListener';
 import { addVoiceListeners } from './live/voiceListeners';
 import { addSettingsListeners } from './settingsListeners';
-import { settingsReducer } from './settingsSlice';
+import { settingsChangesReducer, settingsReducer } from './settingsSlice';
 import { toastReducer } from './toastSlice';
 
 const LISTENER_GROUPS = [
@@ -44,6 +45,8 @@ export const createAppStore = (services) => {
       lifecycle: lifecycleReducer,
       live: liveReducer,
       settings: settingsReducer,
+      settingsChanges: settingsChangesReducer,
+      signIn: signInReducer,
       toast: toastReducer,
     },
     // The two development checks traverse the whole state on every action, which is too slow for a live session.

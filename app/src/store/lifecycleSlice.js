@@ -2,12 +2,18 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const lifecycleSlice = createSlice({
   name: 'lifecycle',
-  initialState: { isHydrated: false, hasReadFailed: false, isLaunchComplete: false, isForeground: true },
+  // The two read flags describe the read of the settings and the account at launch.
+  initialState: { isHydrated: false, hasReadFailed: false, hasReadTimedOut: false, isLaunchComplete: false, isForeground: true },
   reducers: {
-    /** The payload is `{ settings, account, hasReadFailed, regionCode }`. Each slice takes its own part. */
-    hydrateStore(state, { payload }) {
-      state.hasReadFailed = payload.hasReadFailed;
+    /** The payload is `{ settings, account, regionCode }`, and each slice takes its own part. A late or repeated read dispatches it again. */
+    hydrateStore(state) {
       state.isHydrated = true;
+    },
+    setReadFailed(state, { payload: hasReadFailed }) {
+      state.hasReadFailed = hasReadFailed;
+    },
+    markReadTimedOut(state) {
+      state.hasReadTimedOut = true;
     },
     completeLaunch(state) {
       state.isLaunchComplete = true;
@@ -18,6 +24,7 @@ const lifecycleSlice = createSlice({
   },
   selectors: {
     selectHasReadFailed: (state) => state.hasReadFailed,
+    selectHasReadTimedOut: (state) => state.hasReadTimedOut,
     selectIsHydrated: (state) => state.isHydrated,
     selectIsLaunchComplete: (state) => state.isLaunchComplete,
     selectIsForeground: (state) => state.isForeground,
@@ -25,5 +32,6 @@ const lifecycleSlice = createSlice({
 });
 
 export const lifecycleReducer = lifecycleSlice.reducer;
-export const { hydrateStore, completeLaunch, setForeground } = lifecycleSlice.actions;
-export const { selectHasReadFailed, selectIsHydrated, selectIsLaunchComplete, selectIsForeground } = lifecycleSlice.selectors;
+export const { hydrateStore, setReadFailed, markReadTimedOut, completeLaunch, setForeground } = lifecycleSlice.actions;
+export const { selectHasReadFailed, selectHasReadTimedOut, selectIsHydrated, selectIsLaunchComplete, selectIsForeground } =
+  lifecycleSlice.selectors;

@@ -1,29 +1,36 @@
 import { TOASTS } from '../config/toasts';
-import { hydrateStore, selectHasReadFailed } from './lifecycleSlice';
+import { createSerialQueue } from '../helpers/async';
+import { selectAccount } from './backup/accountSlice';
+import { hydrateStore, selectHasReadTimedOut } from './lifecycleSlice';
 import { createChangeListener } from './listenerOptions';
+import { selectSettings } from './settingsSlice';
+import { writeSettingsChanges } from './storedStateThunks';
 import { showToast } from './toastSlice';
 
-const PERSISTED_SLICES = ['settings', 'account'];
-
-const selectCanSendDiagnostics = (state) =>
-  state.settings.isDisclaimerAcknowledged && state.settings.diagnosticsOn && !selectHasReadFailed(state);
+/** After a timeout, the acknowledgement of the disclaimer is only assumed. */
+const selectCanSendDiagnostics = (state) => {
+  const { isDisclaimerAcknowledged, diagnosticsOn } = selectSettings(state);
+  return isDisclaimerAcknowledged && diagnosticsOn && !selectHasReadTimedOut(state);
+};
 
 export const addSettingsListeners = (startListening, { diagnostics, storage }) => {
-  PERSISTED_SLICES.forEach((sliceName) =>
+  const runExclusive = createSerialQueue();
+
+  const addWriteListener = (selectValue, writeValue) =>
     startListening({
-      predicate: (action, state, previousState) => state[sliceName] !== previousState[sliceName] && !hydrateStore.match(action),
-      effect: async (_action, { dispatch, getState }) => {
-        // After a failed read, the slice holds defaults, which must not replace the stored settings.
-        if (sliceName === 'settings' && selectHasReadFailed(getState())) return;
+      predicate: (action, state, previousState) => selectValue(state) !== selectValue(previousState) && !hydrateStore.match(action),
+      effect: async (_action, listenerApi) => {
         try {
-          await storage.writeValue(sliceName, getState()[sliceName]);
+          await runExclusive(() => writeValue(listenerApi));
         } catch (error) {
           diagnostics.reportError('settings_write_failed', error);
-          dispatch(showToast(TOASTS.settingsWriteFailed));
+          listenerApi.dispatch(showToast(TOASTS.settingsWriteFailed));
         }
       },
-    })
-  );
+    });
+
+  addWriteListener(selectSettings, ({ dispatch }) => dispatch(writeSettingsChanges()));
+  addWriteListener(selectAccount, ({ getState }) => storage.writeValue('account', selectAccount(getState())));
 
   startListening(createChangeListener(selectCanSendDiagnostics, diagnostics.setEnabled));
 };

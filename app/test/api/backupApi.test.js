@@ -2,6 +2,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createBackupApi, isApiUrlAllowed } from '../../src/api/backupApi';
 
+const API_HEADERS = { 'Steady-CPR-API': '1' };
+
 it.each([
   ['https://api.example.com', false, true],
   ['http://api.example.com', false, false],
@@ -30,16 +32,29 @@ describe('a failed request', () => {
     await expect(requestCodeFrom(handleRequest, 100)).rejects.toMatchObject({ isUnreachable: true });
   });
 
-  it('carries Retry-After', async () => {
-    await expect(requestCodeFrom((response) => response.writeHead(429, { 'Retry-After': '90' }).end())).rejects.toMatchObject({
-      retryAfterSec: 90,
-    });
+  it('is unreachable if the JSON of the API is cut short', async () => {
+    const request = requestCodeFrom((response) => response.writeHead(200, API_HEADERS).end('{"token":'));
+
+    await expect(request).rejects.toMatchObject({ isUnreachable: true });
   });
 
-  it('is not a validation error if a proxy answers with HTML', async () => {
-    await expect(requestCodeFrom((response) => response.writeHead(502).end('<html>'))).rejects.toMatchObject({
-      status: 502,
-      isValidationError: false,
-    });
+  it('carries Retry-After', async () => {
+    const request = requestCodeFrom((response) => response.writeHead(429, { ...API_HEADERS, 'Retry-After': '90' }).end());
+
+    await expect(request).rejects.toMatchObject({ status: 429, retryAfterSec: 90 });
+  });
+
+  it.each([
+    [200, '<html>'],
+    [200, '{}'],
+    [204, ''],
+    [400, '<html>'],
+    [401, '<html>'],
+    [401, '{"error":{"code":"invalid_token"}}'],
+    [502, '<html>'],
+  ])('is unreachable if something other than the API answers %i with "%s"', async (status, body) => {
+    const request = requestCodeFrom((response) => response.writeHead(status).end(body));
+
+    await expect(request).rejects.toMatchObject({ isUnreachable: true, isUnauthorized: false, isValidationError: false });
   });
 });

@@ -1,6 +1,10 @@
-/** An in-memory AsyncStorage. Tests may set `isReadFailing`, `isWriteFailing` and `onWrite(key, value)`, which runs before each write. */
+/**
+ * An in-memory AsyncStorage. Tests may set `isReadFailing`, `isWriteFailing`, `readDelayMs`, and `onWrite(key, value)`, which runs
+ * before each write.
+ */
 export const createFakeStorage = (initialEntries = []) => {
   const read = async (getResult) => {
+    if (storage.readDelayMs > 0) await new Promise((resolve) => setTimeout(resolve, storage.readDelayMs));
     if (storage.isReadFailing) throw new Error('Simulated storage read failure');
     return getResult();
   };
@@ -19,6 +23,7 @@ export const createFakeStorage = (initialEntries = []) => {
 
   const storage = {
     entries: new Map(initialEntries),
+    readDelayMs: 0,
     readKeys: [],
     getItem: (key) => read(() => getValue(key)),
     multiGet: (keys) => read(() => keys.map((key) => [key, getValue(key)])),
@@ -27,4 +32,11 @@ export const createFakeStorage = (initialEntries = []) => {
     removeItem: (key) => write(key, null),
   };
   return storage;
+};
+
+/** Makes `storage` fail to remove a checkpoint. Other writes succeed. */
+export const failCheckpointRemoval = (storage) => {
+  storage.onWrite = (key, value) => {
+    if (key.startsWith('checkpoint:') && value === null) throw new Error('Simulated checkpoint removal failure');
+  };
 };

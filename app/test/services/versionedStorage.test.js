@@ -47,7 +47,8 @@ describe('a checkpoint', () => {
   const reloadCheckpoint = async (session) => {
     const { checkpointRepository } = createStorageServices();
     await checkpointRepository.writeCheckpoint(session);
-    return checkpointRepository.listCheckpoints();
+    const { sessions } = await checkpointRepository.listCheckpoints();
+    return sessions;
   };
 
   it('receives the default of a field that it lacks', async () => {

@@ -30,6 +30,10 @@ describe('storage in format version 1', () => {
     expect(selectAccount(phone.getState())).toMatchObject({ signedIn: true, email: 'ada@example.com' });
   });
 
+  it('sends the stored token', () => {
+    expect(phone.backupApi.calls[0].args[0]).toBe('token');
+  });
+
   it('opens a saved session', () => {
     expect(phone.listRecords()).toMatchObject([{ totalCompressions: 30, shocks: 1, note: 'Handed over 🙏', syncState: 'synced' }]);
   });

@@ -1,4 +1,5 @@
-import { EMAIL, SIGN_IN_CODE } from '../fakes/fakeBackupApi';
+import { EMAIL } from '../fakes/fakeBackupApi';
+import { SIGN_IN_CODE } from '../fakes/fakeBackupServer';
 import { enterText, launchApp, pressButton, pressButtons } from './app';
 
 export const openAccount = () => pressButtons('Settings', 'Account');

@@ -1,67 +1,56 @@
 import { useDispatch, useSelector } from 'react-redux';
+import { BACKUP_STATUSES, LOCAL_SESSION_POLICIES } from '../../config/syncModel';
 import { capitalize, formatCount } from '../../helpers/format';
-import { useServices } from '../../hooks/useServices';
-import { selectAccount } from '../../store/backup/accountSlice';
-import { signOut } from '../../store/backup/accountThunks';
-import { selectBackup, selectBackupCounts } from '../../store/backup/backupSlice';
-import { requestManualBackup } from '../../store/backup/backupThunks';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { selectAccount, setLocalSessionPolicy } from '../../store/backup/accountSlice';
+import { selectBackupCounts, selectIsRestoreIncomplete } from '../../store/backup/backupSelectors';
+import { requestManualBackup, selectBackup } from '../../store/backup/backupSlice';
+import { selectHiddenCount } from '../../store/historySlice';
 import { selectSettings } from '../../store/settingsSlice';
 import Button from '../common/Button';
 import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import RowGroup from '../common/RowGroup';
 import StatusPanel from '../common/StatusPanel';
-
-const HEADLINES = {
-  running: { icon: 'refresh-cw', title: 'Backing up…' },
-  unreachable: {
-    icon: 'wifi-off',
-    title: 'Waiting for a connection',
-    isWarning: true,
-    advice: 'Could not reach the server. We will try again.',
-  },
-  failed: {
-    icon: 'cloud-off',
-    title: 'Backup failed',
-    isWarning: true,
-    advice: 'Nothing has been lost. We will try again.',
-  },
-  incomplete: {
-    icon: 'cloud-off',
-    title: 'Backup incomplete',
-    isWarning: true,
-    advice: 'A session or a deletion is not backed up. Check History and this phone’s clock, then try again.',
-  },
-  idle: { icon: 'cloud-check-outline', title: 'Everything is backed up' },
-};
+import ActionNotice from './ActionNotice';
+import { getBackupHeadline } from './backupHeadlines';
+import HiddenSessionsNotice from './HiddenSessionsNotice';
 
 const BackupOverview = () => {
   const dispatch = useDispatch();
-  const { formatDateTime } = useServices().dateFormatter;
-  const { email } = useSelector(selectAccount);
+  const { formatDateTime } = useDateFormatter();
+  const account = useSelector(selectAccount);
   const { lastBackupAt } = useSelector(selectSettings);
-  const { status, restoredCount } = useSelector(selectBackup);
-  const { totalCount, syncedCount, unsyncedCount, otherAccountCount } = useSelector(selectBackupCounts);
-  const isIncomplete = unsyncedCount > 0 || syncedCount < totalCount;
-  const { advice, ...headline } = HEADLINES[status === 'idle' && isIncomplete ? 'incomplete' : status];
+  const { status, restoredCount, isDeletingCloudData } = useSelector(selectBackup);
+  const counts = useSelector(selectBackupCounts);
+  const hiddenCount = useSelector(selectHiddenCount);
+  const isRestoreIncomplete = useSelector(selectIsRestoreIncomplete);
+
+  const isRunning = status === BACKUP_STATUSES.running;
+  const isDeletionUnconfirmed = account.isDeletionUnconfirmed && !isDeletingCloudData;
+  const { advice, ...headline } = getBackupHeadline({ status, counts, hiddenCount, isDeletionUnconfirmed, isRestoreIncomplete });
+  const isTotalUnknown = isRestoreIncomplete && counts.missingCount === 0 && !isRunning;
+  const progressText = isTotalUnknown ? 'Not known yet' : `${counts.syncedCount} of ${counts.totalCount}`;
 
   return (
     <>
-      <StatusPanel message={email} {...headline} />
+      <StatusPanel message={account.email} {...headline} />
       {advice && <Notice tone="warning" message={advice} />}
       <RowGroup>
         <ListRow icon="clock" title="Last backup" value={lastBackupAt ? capitalize(formatDateTime(lastBackupAt)) : 'Not yet'} />
-        <ListRow icon="layers" title="Sessions backed up" value={`${syncedCount} of ${totalCount}`} />
+        <ListRow icon="layers" title="Sessions synced" value={progressText} />
         {restoredCount > 0 && <ListRow icon="download-cloud" title="Restored" value={formatCount(restoredCount, 'session')} />}
       </RowGroup>
-      {otherAccountCount > 0 && (
-        <Notice
+      <HiddenSessionsNotice />
+      {counts.localCount > 0 && (
+        <ActionNotice
           tone="info"
-          message={`This backup leaves out ${formatCount(otherAccountCount, 'session')} from another account on this phone.`}
+          message={`This backup leaves out ${formatCount(counts.localCount, 'session')} kept only on this phone.`}
+          actionLabel="Add to backup"
+          onAction={() => dispatch(setLocalSessionPolicy(LOCAL_SESSION_POLICIES.ask))}
         />
       )}
-      <Button label="Back up now" icon="refresh-cw" isBusy={status === 'running'} onPress={() => dispatch(requestManualBackup())} />
-      <Button label="Sign out" variant="secondary" onPress={() => dispatch(signOut())} />
+      <Button label="Back up now" icon="refresh-cw" isBusy={isRunning} onPress={() => dispatch(requestManualBackup())} />
     </>
   );
 };

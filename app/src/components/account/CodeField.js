@@ -9,13 +9,20 @@ export const CODE_LENGTH = 6;
 
 const extractCode = (text) => text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
 
-/** One transparent input covers the digit boxes, so that paste and one-time-code autofill work as in any field. */
+/**
+ * One transparent input covers the digit boxes, so that paste and iOS autofill work as in any field.
+ * On Android, `caretHidden` would disable the paste menu, and `autoComplete="one-time-code"` would wait for an SMS.
+ */
 const CodeField = ({ value, error, onChange, onSubmit }) => {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
-  // Typing or pasting after a rejected code starts a new one.
-  const removeRejectedCode = (text) => (error && value.length === CODE_LENGTH ? text.replace(value, '') : text);
+  // A pasted code replaces the digits before it, and so does typing after a rejected code.
+  const changeText = (text) => {
+    const addedDigits = extractCode(text.replace(value, ''));
+    const isCodeRejected = Boolean(error) && value.length === CODE_LENGTH;
+    onChange(isCodeRejected || addedDigits.length === CODE_LENGTH ? addedDigits : extractCode(text));
+  };
 
   const renderBox = (_, index) => (
     <View key={index} style={[styles.box, isFocused && index === value.length && styles.activeBox, error && styles.invalidBox]}>
@@ -31,14 +38,13 @@ const CodeField = ({ value, error, onChange, onSubmit }) => {
         </View>
         <TextInput
           aria-label="Sign-in code"
-          autoComplete="one-time-code"
           autoFocus
-          caretHidden
           inputMode="numeric"
+          textContentType="oneTimeCode"
           value={value}
           style={[StyleSheet.absoluteFill, styles.input]}
           onBlur={() => setIsFocused(false)}
-          onChangeText={(text) => onChange(extractCode(removeRejectedCode(text)))}
+          onChangeText={changeText}
           onFocus={() => setIsFocused(true)}
           onSubmitEditing={onSubmit}
         />

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { formatOffset } from '../../helpers/format';
 import { useCountdown } from '../../hooks/useCountdown';
 import { requestSignInCode, signIn } from '../../store/backup/accountThunks';
+import { showEmailForm } from '../../store/backup/signInSlice';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import StatusPanel from '../common/StatusPanel';
@@ -13,7 +14,7 @@ import { getErrorMessage } from './errorMessages';
 const RESEND_DELAY_SEC = 30;
 const CODE_RULES = { validate: (code) => code.length === CODE_LENGTH || `Enter all ${CODE_LENGTH} digits.` };
 
-const CodeForm = ({ email, onChangeEmail }) => {
+const CodeForm = ({ email }) => {
   const dispatch = useDispatch();
   const { clearErrors, control, formState, handleSubmit, reset, setError } = useForm({
     defaultValues: { code: '' },
@@ -44,12 +45,12 @@ const CodeForm = ({ email, onChangeEmail }) => {
       <StatusPanel
         icon="mail"
         title="Enter your code"
-        message={`We sent ${CODE_LENGTH} digits to ${email}. The code works for 10 minutes.`}
+        message={`Look for an email to ${email} with ${CODE_LENGTH} digits. A code works for 10 minutes.`}
       />
       <Controller control={control} name="code" rules={CODE_RULES} render={renderField} />
       <Button label="Sign in" isBusy={formState.isSubmitting} onPress={submitForm} />
       <View style={styles.links}>
-        <Button label="Change email" variant="link" size="inline" onPress={onChangeEmail} />
+        <Button label="Change email" variant="link" size="inline" onPress={() => dispatch(showEmailForm())} />
         {remainingSec > 0 ? (
           <AppText variant="secondary" color="textMuted" isTabular>
             Send again in {formatOffset(remainingSec)}

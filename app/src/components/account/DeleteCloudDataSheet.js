@@ -1,34 +1,32 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { deleteCloudData } from '../../store/backup/accountThunks';
-import { showToast } from '../../store/toastSlice';
-import ConfirmSheet from '../common/ConfirmSheet';
-import { getErrorMessage } from './errorMessages';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectIsDeletingCloudData } from '../../store/backup/backupSlice';
+import { deleteCloudData } from '../../store/backup/cloudDeletionThunks';
+import Button from '../common/Button';
+import Sheet from '../common/Sheet';
 
 const DeleteCloudDataSheet = ({ onClose }) => {
   const dispatch = useDispatch();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const isDeleting = useSelector(selectIsDeletingCloudData);
 
   const confirmDeletion = async () => {
-    setIsDeleting(true);
-    try {
-      await dispatch(deleteCloudData());
-      dispatch(showToast({ tone: 'success', message: 'Your cloud data is deleted. The sessions on this phone stay.' }));
-    } catch (error) {
-      dispatch(showToast({ tone: 'warning', message: `Could not delete your cloud data. ${getErrorMessage(error)}` }));
-    }
+    await dispatch(deleteCloudData());
     onClose();
   };
 
+  // A request that was sent cannot be withdrawn, so closing the sheet would only look like a cancellation.
+  const cancelDeletion = () => {
+    if (!isDeleting) onClose();
+  };
+
   return (
-    <ConfirmSheet
+    <Sheet
       title="Delete all cloud data?"
       message="Your account and all its backed-up sessions are erased for good. The sessions on this phone stay."
-      confirmLabel="Delete cloud data"
-      isBusy={isDeleting}
-      onConfirm={confirmDeletion}
-      onCancel={onClose}
-    />
+      onClose={cancelDeletion}
+    >
+      <Button label={isDeleting ? 'Deleting…' : 'Delete cloud data'} variant="danger" isBusy={isDeleting} onPress={confirmDeletion} />
+      <Button label="Cancel" variant="secondary" isDisabled={isDeleting} onPress={cancelDeletion} />
+    </Sheet>
   );
 };
 

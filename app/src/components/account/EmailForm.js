@@ -1,6 +1,8 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
+import { clearAccount } from '../../store/backup/accountSlice';
 import { requestSignInCode } from '../../store/backup/accountThunks';
+import { showCodeForm } from '../../store/backup/signInSlice';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import StatusPanel from '../common/StatusPanel';
@@ -10,18 +12,26 @@ import { getErrorMessage, INVALID_EMAIL_MESSAGE } from './errorMessages';
 // This catches typing mistakes without a request. The server has the complete rule.
 const EMAIL_RULES = { validate: (email) => /^\S+@\S+\.\S+$/.test(email.trim()) || INVALID_EMAIL_MESSAGE };
 
-const EmailForm = ({ initialEmail, isTokenRejected, onCodeSent }) => {
+const normalizeEmail = (email) => email.trim().toLowerCase();
+
+const EmailForm = ({ initialEmail, isTokenRejected }) => {
   const dispatch = useDispatch();
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { email: initialEmail } });
 
   const submitForm = handleSubmit(async (values) => {
-    const email = values.email.trim().toLowerCase();
+    const email = normalizeEmail(values.email);
     try {
       await dispatch(requestSignInCode(email));
-      onCodeSent(email);
+      dispatch(showCodeForm(email));
     } catch (error) {
       setError('email', { message: getErrorMessage(error) });
     }
+  });
+
+  // An email can arrive although its request timed out, or after the app was closed.
+  const skipCodeRequest = handleSubmit((values) => {
+    const email = normalizeEmail(values.email);
+    dispatch(showCodeForm(email));
   });
 
   const renderField = ({ field, fieldState }) => (
@@ -55,6 +65,8 @@ const EmailForm = ({ initialEmail, isTokenRejected, onCodeSent }) => {
       )}
       <Controller control={control} name="email" rules={EMAIL_RULES} render={renderField} />
       <Button label={formState.isSubmitting ? 'Sending…' : 'Email me a code'} isBusy={formState.isSubmitting} onPress={submitForm} />
+      <Button label="I already have a code" variant="link" size="inline" onPress={skipCodeRequest} />
+      {isTokenRejected && <Button label="Stay signed out" variant="link" size="inline" onPress={() => dispatch(clearAccount())} />}
     </>
   );
 };

@@ -1,21 +1,15 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/backup/accountSlice';
+import { selectSignIn } from '../../store/backup/signInSlice';
 import CodeForm from './CodeForm';
 import EmailForm from './EmailForm';
 
 const SignIn = () => {
   const account = useSelector(selectAccount);
-  const [{ email, isCodeSent }, setProgress] = useState({ email: account.email ?? '', isCodeSent: false });
+  const { email, isEnteringCode } = useSelector(selectSignIn);
 
-  if (isCodeSent) return <CodeForm email={email} onChangeEmail={() => setProgress({ email, isCodeSent: false })} />;
-  return (
-    <EmailForm
-      initialEmail={email}
-      isTokenRejected={account.isTokenRejected}
-      onCodeSent={(sentEmail) => setProgress({ email: sentEmail, isCodeSent: true })}
-    />
-  );
+  if (isEnteringCode) return <CodeForm email={email} />;
+  return <EmailForm initialEmail={email ?? account.email ?? ''} isTokenRejected={account.isTokenRejected} />;
 };
 
 export default SignIn;

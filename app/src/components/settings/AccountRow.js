@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { useServices } from '../../hooks/useServices';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { selectAccount } from '../../store/backup/accountSlice';
 import { selectSettings } from '../../store/settingsSlice';
 import ListRow from '../common/ListRow';
 
 const AccountRow = () => {
   const navigation = useNavigation();
-  const { formatDateTime } = useServices().dateFormatter;
+  const { formatDateTime } = useDateFormatter();
   const { signedIn, isTokenRejected } = useSelector(selectAccount);
   const { lastBackupAt } = useSelector(selectSettings);
 

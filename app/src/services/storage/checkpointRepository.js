@@ -3,7 +3,9 @@ import { decodeEvents, encodeEvents } from './eventCodec';
 
 const HEAD_PREFIX = 'checkpoint:';
 
-const getChunkKey = (sessionId, chunkIndex) => `checkpoint-events:${sessionId}:${chunkIndex}`;
+const getChunkPrefix = (sessionId) => `checkpoint-events:${sessionId}:`;
+
+const getChunkKey = (sessionId, chunkIndex) => getChunkPrefix(sessionId) + chunkIndex;
 
 const listChunkKeys = (sessionId, chunkCount) => Array.from({ length: chunkCount }, (_, index) => getChunkKey(sessionId, index));
 
@@ -48,20 +50,22 @@ export const createCheckpointRepository = ({ diagnostics, storage }) => {
       return runExclusive(() => writeLatestState(session.id));
     },
 
-    /** Resolves with the sessions of all readable checkpoints. */
+    /** Resolves with `{ sessions, unreadableCount }`. */
     listCheckpoints: () =>
       runExclusive(async () => {
         const headKeys = await storage.listKeys(HEAD_PREFIX);
-        const sessions = await Promise.all(
+        const results = await Promise.all(
           headKeys.map((key) => diagnostics.captureErrors('checkpoint_corrupt', () => readCheckpoint(key)))
         );
-        return sessions.filter(Boolean);
+        const sessions = results.filter(Boolean);
+        return { sessions, unreadableCount: headKeys.length - sessions.length };
       }),
 
-    removeCheckpoint: (session) =>
+    removeCheckpoint: (sessionId) =>
       runExclusive(async () => {
-        await storage.removeValue(HEAD_PREFIX + session.id);
-        await Promise.all(listChunkKeys(session.id, session.eventLog.closedChunks.length).map(storage.removeValue));
+        await storage.removeValue(HEAD_PREFIX + sessionId);
+        const chunkKeys = await storage.listKeys(getChunkPrefix(sessionId));
+        await Promise.all(chunkKeys.map(storage.removeValue));
       }),
   };
 };

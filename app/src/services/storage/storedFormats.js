@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { settingsSchema } from '../../config/settings';
+import { SYNC_STATES, UNKNOWN_USER_ID } from '../../config/syncModel';
+import { accountSchema } from '../../domain/accountSchema';
 import { recordSchema } from '../../domain/recordSchema';
 import { liveSessionSchema } from '../../domain/session/schema';
 import { encodedEventsSchema } from './eventCodec';
@@ -7,13 +9,17 @@ import { migrateCheckpointToFormat2 } from './migrations/checkpointFormat2';
 
 export const FORMAT_VERSION = 2;
 
-const SYNC_STATES = ['local', 'pending', 'synced', 'failed'];
+const phoneFieldsSchema = z.looseObject({
+  syncState: z.enum(SYNC_STATES),
+  isNoteDownloaded: z.boolean().default(false),
+  unsavedNotes: z.array(z.looseObject({ reason: z.string(), text: z.string() })).default([]),
+});
 
 /** The current schema of each kind of value. The kind is the part of a key before its first colon. */
 const SCHEMAS = {
   settings: settingsSchema,
-  account: z.looseObject({ signedIn: z.boolean(), userId: z.string().nullable(), email: z.string().nullable() }),
-  session: recordSchema.pipe(z.looseObject({ syncState: z.enum(SYNC_STATES) })),
+  account: accountSchema,
+  session: recordSchema.pipe(phoneFieldsSchema),
   events: encodedEventsSchema,
   checkpoint: z.looseObject({ state: liveSessionSchema, chunkCount: z.int(), openChunk: encodedEventsSchema }),
   'checkpoint-events': encodedEventsSchema,
@@ -23,6 +29,8 @@ const SCHEMAS = {
 const MIGRATIONS = {
   2: {
     settings: (settings) => (settings.defaultInput === 'metronome' ? { ...settings, defaultInput: 'tap' } : settings),
+    // Format 1 stored the account only after a sign-in, and dropped its id on sign-out.
+    account: (account) => ({ ...account, knownUserIds: [account.userId ?? UNKNOWN_USER_ID] }),
     checkpoint: migrateCheckpointToFormat2,
   },
 };

@@ -34,14 +34,18 @@ export const createVersionedStorage = (keyValueStorage) => {
     return entry;
   };
 
-  /** Rejects if `key` holds a value of a newer format, which must stay as it is for the release that wrote it. */
-  const assertWritable = async (key) => {
+  /** Resolves with false if `key` holds a value of a newer format, which must stay as it is for the release that wrote it. */
+  const isWritable = async (key) => {
     if (!writableKeys.has(key)) await readEntry(key);
-    if (!writableKeys.has(key)) throw new Error(`The value of ${key} has a format version above ${FORMAT_VERSION}`);
+    return writableKeys.has(key);
+  };
+
+  const assertWritable = async (key) => {
+    if (!(await isWritable(key))) throw new Error(`The value of ${key} has a format version above ${FORMAT_VERSION}`);
   };
 
   return {
-    assertWritable,
+    isWritable,
     readEntries,
     readEntry,
 

@@ -1,7 +1,5 @@
-import { getOwnerChange, isOwnedBy } from '../../domain/sync';
-import { changeMatchingSessions, loadHistory } from '../historyThunks';
 import { updateSettings } from '../settingsSlice';
-import { clearAccount, expireAccount, selectAccount, selectOwner, setAccount } from './accountSlice';
+import { clearAccount, selectAccount, setAccount } from './accountSlice';
 import { readUserToken, writeUserToken } from './storedToken';
 
 /** Rejects with an ApiError. */
@@ -24,25 +22,8 @@ export const signIn =
 export const signOut =
   () =>
   async (dispatch, getState, { backupApi, diagnostics, tokenStore }) => {
-    const token = await diagnostics.captureErrors('token_store_failed', () => readUserToken(tokenStore, selectAccount(getState()).userId));
+    const { userId } = selectAccount(getState());
+    const token = await diagnostics.captureErrors('token_store_failed', () => readUserToken(tokenStore, userId));
     dispatch(clearAccount());
     await diagnostics.captureErrors('sign_out_failed', () => backupApi.revokeToken(token));
-  };
-
-/** Erases the account on the server, signs out, and keeps its sessions on the phone as local only. Rejects if the server did not confirm. */
-export const deleteCloudData =
-  () =>
-  async (dispatch, getState, { backupApi, diagnostics, tokenStore }) => {
-    const owner = selectOwner(getState());
-    try {
-      await backupApi.deleteAccount(await readUserToken(tokenStore, owner.userId));
-    } catch (error) {
-      if (error.isUnauthorized) dispatch(expireAccount());
-      throw error;
-    }
-    dispatch(clearAccount());
-
-    await dispatch(loadHistory());
-    const isOwned = (record) => isOwnedBy(record, owner);
-    await dispatch(changeMatchingSessions(isOwned, (record) => getOwnerChange(record, null)));
   };

@@ -1,43 +1,71 @@
-import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
-import { isClaimableBy, isOwnedBy } from '../../domain/sync';
-import { selectAllRecords, selectUnreadableCount } from '../historySlice';
-import { selectOwner } from './accountSlice';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { BACKUP_STATUSES } from '../../config/syncModel';
+import { setAccount } from './accountSlice';
 
 /** Starts a backup run as soon as one is allowed. */
 export const requestBackup = createAction('backup/requestBackup');
 
-/** `status` is 'running' or the outcome of the last run: 'idle', 'unreachable' or 'failed'. */
+const INITIAL_STATE = {
+  status: BACKUP_STATUSES.idle,
+  restoredCount: 0,
+  // The first run after a launch, a sign-in or "Back up now" compares every record with the server's index.
+  isComparisonDue: true,
+  // "Back up now" also retries rejected sessions and repairs unreadable events.
+  isRepairDue: false,
+  // The sessions that the server held and the phone lacked at the last comparison.
+  missingIds: [],
+  isDeletingCloudData: false,
+};
+
 const backupSlice = createSlice({
   name: 'backup',
-  initialState: { status: 'idle', restoredCount: 0 },
+  initialState: INITIAL_STATE,
   reducers: {
-    startBackupRun: () => ({ status: 'running', restoredCount: 0 }),
+    requestManualBackup(state) {
+      state.isComparisonDue = true;
+      state.isRepairDue = true;
+    },
+    startBackupRun(state) {
+      state.status = BACKUP_STATUSES.running;
+      state.restoredCount = 0;
+    },
+    finishRepair(state) {
+      state.isRepairDue = false;
+    },
+    setMissingIds(state, { payload: missingIds }) {
+      state.missingIds = missingIds;
+    },
+    finishComparison(state) {
+      state.isComparisonDue = false;
+      state.missingIds = [];
+    },
     countRestoredSession(state) {
       state.restoredCount += 1;
     },
     finishBackupRun(state, { payload: status }) {
       state.status = status;
     },
+    setDeletingCloudData(state, { payload: isDeletingCloudData }) {
+      state.isDeletingCloudData = isDeletingCloudData;
+    },
   },
+  extraReducers: (builder) => builder.addCase(setAccount, () => INITIAL_STATE),
 });
 
 export const backupReducer = backupSlice.reducer;
-export const { startBackupRun, countRestoredSession, finishBackupRun } = backupSlice.actions;
+export const {
+  requestManualBackup,
+  startBackupRun,
+  finishRepair,
+  setMissingIds,
+  finishComparison,
+  countRestoredSession,
+  finishBackupRun,
+  setDeletingCloudData,
+} = backupSlice.actions;
 
 export const selectBackup = (state) => state.backup;
 
-/** Counts the phone's sessions for the signed-in account. `unsyncedCount` includes deletions that are still to be uploaded. */
-export const selectBackupCounts = createSelector(
-  [selectAllRecords, selectOwner, selectUnreadableCount],
-  (records, owner, unreadableCount) => {
-    const accountRecords = owner ? records.filter((record) => isOwnedBy(record, owner) || isClaimableBy(record, owner)) : [];
-    const countVisible = (someRecords) => someRecords.filter((record) => !record.deleted).length;
-    const syncedCount = accountRecords.filter((record) => record.syncState === 'synced').length;
-    return {
-      totalCount: countVisible(accountRecords) + unreadableCount,
-      syncedCount,
-      unsyncedCount: accountRecords.length - syncedCount,
-      otherAccountCount: countVisible(records) - countVisible(accountRecords),
-    };
-  }
-);
+export const selectIsBackupRunning = (state) => state.backup.status === BACKUP_STATUSES.running;
+
+export const selectIsDeletingCloudData = (state) => state.backup.isDeletingCloudData;

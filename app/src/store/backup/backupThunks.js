@@ -1,57 +1,92 @@
-import { getRequeueChange, getSyncStatus } from '../../domain/sync';
-import { selectHistoryStatus } from '../historySlice';
-import { changeMatchingSessions, loadHistory } from '../historyThunks';
+import { TaskAbortError } from '@reduxjs/toolkit';
+import { BACKUP_STATUSES } from '../../config/syncModel';
+import { HISTORY_STATUSES, selectHistoryStatus } from '../historySlice';
+import { loadHistory } from '../historyThunks';
+import { flushChangedRecords } from '../historyWriteThunks';
 import { updateSettings } from '../settingsSlice';
 import { expireAccount, selectOwner } from './accountSlice';
-import { finishBackupRun, requestBackup, selectBackupCounts, startBackupRun } from './backupSlice';
+import { selectBackupCounts } from './backupSelectors';
+import { finishBackupRun, finishRepair, selectBackup, startBackupRun } from './backupSlice';
+import { handleAcceptedToken, handleRejectedToken } from './cloudDeletionThunks';
 import { downloadSessions } from './download';
+import { addSessionsToAccount, queueDamagedSessions, queueRejectedSessions } from './queueThunks';
 import { readUserToken } from './storedToken';
 import { uploadSessions } from './upload';
 
-const syncSessions =
-  (isCancelled) =>
+/**
+ * @typedef {object} BackupRun
+ * @property {{ userId: string, email: string }} owner
+ * @property {string} token
+ * @property {() => void} throwIfCanceled Call it after waiting, because another account may have signed in since.
+ */
+
+const fillUploadQueue = (run) => async (dispatch, getState) => {
+  await dispatch(addSessionsToAccount(run.owner));
+  if (!selectBackup(getState()).isRepairDue) return;
+
+  await dispatch(queueRejectedSessions(run.owner));
+  await dispatch(queueDamagedSessions(run));
+  run.throwIfCanceled();
+  dispatch(finishRepair());
+};
+
+const transferSessions = (run) => async (dispatch) => {
+  try {
+    await dispatch(uploadSessions(run));
+  } catch (error) {
+    // A session whose upload keeps failing must not block the restore.
+    if (!error.isUnauthorized && !error.retryAfterSec) await dispatch(downloadSessions(run));
+    throw error;
+  }
+  await dispatch(downloadSessions(run));
+  // The download queues the sessions that the server has lost.
+  await dispatch(uploadSessions(run));
+};
+
+const syncAccount =
+  (signal) =>
   async (dispatch, getState, { tokenStore }) => {
+    const throwIfCanceled = () => {
+      if (signal.aborted) throw new TaskAbortError('canceled');
+    };
+
     const owner = selectOwner(getState());
-    const run = { owner, token: await readUserToken(tokenStore, owner.userId), isCancelled };
-    if (isCancelled()) return;
-    if (run.token === null) {
+    const token = await readUserToken(tokenStore, owner.userId);
+    await dispatch(loadHistory());
+    throwIfCanceled();
+    if (token === null) {
       dispatch(expireAccount());
       return;
     }
+    if (selectHistoryStatus(getState()) !== HISTORY_STATUSES.loaded) throw new Error('The session records could not be read');
 
-    await dispatch(loadHistory());
-    if (selectHistoryStatus(getState()) !== 'loaded') throw new Error('The session records could not be read');
+    const run = { owner, token, throwIfCanceled };
+    await dispatch(fillUploadQueue(run));
+    await dispatch(transferSessions(run));
+    throwIfCanceled();
 
-    try {
-      await dispatch(uploadSessions(run));
-    } finally {
-      // A session whose upload keeps failing must not block the restore.
-      await dispatch(downloadSessions(run));
-    }
-    const isComplete = !isCancelled() && selectBackupCounts(getState()).unsyncedCount === 0;
-    if (isComplete) dispatch(updateSettings({ lastBackupAt: new Date().toISOString() }));
+    dispatch(handleAcceptedToken());
+    const { unsentCount } = selectBackupCounts(getState());
+    if (unsentCount === 0) dispatch(updateSettings({ lastBackupAt: new Date().toISOString() }));
   };
 
-/** Uploads and then downloads, until `isCancelled()` returns true. Resolves with false if the run should be retried. */
+/** Uploads and downloads until the AbortSignal `signal` aborts. Resolves with `{ shouldRetry, retryAfterSec }`. */
 export const runBackup =
-  (isCancelled) =>
+  (signal) =>
   async (dispatch, _getState, { diagnostics }) => {
+    let status = BACKUP_STATUSES.idle;
     dispatch(startBackupRun());
     try {
-      await dispatch(syncSessions(isCancelled));
-      dispatch(finishBackupRun('idle'));
-      return true;
+      await dispatch(syncAccount(signal));
+      return { shouldRetry: false, retryAfterSec: 0 };
     } catch (error) {
-      if (error.isUnauthorized && !isCancelled()) dispatch(expireAccount());
+      if (error instanceof TaskAbortError) return { shouldRetry: false, retryAfterSec: 0 };
+      if (error.isUnauthorized && !signal.aborted) await dispatch(handleRejectedToken());
       if (!error.isUnreachable) diagnostics.reportError('backup_failed', error);
-      dispatch(finishBackupRun(error.isUnreachable ? 'unreachable' : 'failed'));
-      return false;
+      status = error.isUnreachable ? BACKUP_STATUSES.unreachable : BACKUP_STATUSES.failed;
+      return { shouldRetry: true, retryAfterSec: error.retryAfterSec ?? 0 };
+    } finally {
+      dispatch(flushChangedRecords());
+      dispatch(finishBackupRun(status));
     }
   };
-
-/** Unlike an automatic run, a manual one also retries rejected sessions. */
-export const requestManualBackup = () => async (dispatch) => {
-  const isRejected = (record) => getSyncStatus(record) === 'rejected';
-  await dispatch(changeMatchingSessions(isRejected, (record) => getRequeueChange(record, Date.now())));
-  dispatch(requestBackup());
-};

@@ -1,28 +1,84 @@
-import { getDownloadChange } from '../../domain/sync';
-import { selectRecord } from '../historySlice';
-import { changeSession } from '../historyThunks';
-import { selectAccount, setNextSince } from './accountSlice';
-import { countRestoredSession } from './backupSlice';
+import { assignOwner } from '../../domain/sessionRecord';
+import { isMissingOnPhone, isMissingOnServer } from '../../domain/sync';
+import { addUnreadableIds, selectStoredRecord, selectUnreadableIds } from '../historySlice';
+import { flushChangedRecords, updateMatchingRecords } from '../historyWriteThunks';
+import { selectAccount, setDownloadCursor } from './accountSlice';
+import { finishComparison, selectBackup, setMissingIds } from './backupSlice';
+import { mergeRemoteSession } from './mergeThunks';
 
-const mergeRemoteSession = (remote, owner) => async (dispatch, getState) => {
-  const { id, deleted } = remote.record;
-  const isRestored = !deleted && selectRecord(getState(), id) === null;
-  await dispatch(changeSession(id, (localRecord) => getDownloadChange(localRecord, remote, owner)));
-  if (isRestored) dispatch(countRestoredSession());
+/** Resolves with the server's index, as a map from session id to entry. */
+const fetchIndex =
+  (run) =>
+  async (_dispatch, _getState, { backupApi }) => {
+    const index = new Map();
+    let after = null;
+    do {
+      const page = await backupApi.listIndex(run.token, after);
+      run.throwIfCanceled();
+      page.entries.forEach((entry) => index.set(entry.id, entry));
+      after = page.nextAfter;
+    } while (after !== null);
+    return index;
+  };
+
+/** Queues what the server has lost, and notes what the phone lacks, so that the totals are true before the restore ends. */
+const compareWithIndex = (index, owner) => async (dispatch, getState) => {
+  const isLost = (record) => isMissingOnServer(record, index.get(record.id), owner);
+  await dispatch(updateMatchingRecords(isLost, (record) => assignOwner(record, owner)));
+
+  const state = getState();
+  const isAbsent = (id) => selectStoredRecord(state, id) === null && !selectUnreadableIds(state).includes(id);
+  const missingEntries = [...index.values()].filter((entry) => !entry.deleted && isAbsent(entry.id));
+  dispatch(setMissingIds(missingEntries.map((entry) => entry.id)));
 };
 
-/** Merges the server's changes into the phone's sessions. The cursor advances only after a whole page is stored. */
-export const downloadSessions =
-  ({ owner, token, isCancelled }) =>
+/** Merges the changes after the cursor, which advances only after a whole page is stored. */
+const downloadPages =
+  (run) =>
   async (dispatch, getState, { backupApi }) => {
-    while (!isCancelled()) {
-      const page = await backupApi.listSessions(token, selectAccount(getState()).nextSince);
-      for (const remote of page.sessions) {
-        if (isCancelled()) return;
-        await dispatch(mergeRemoteSession(remote, owner));
+    let page;
+    do {
+      const { nextSince } = selectAccount(getState());
+      page = await backupApi.listSessions(run.token, nextSince);
+      run.throwIfCanceled();
+      for (const remoteSession of page.sessions) {
+        await dispatch(mergeRemoteSession(remoteSession, run.owner));
+        run.throwIfCanceled();
       }
-      if (isCancelled()) return;
-      dispatch(setNextSince(page.nextSince));
-      if (!page.hasMore) return;
+      dispatch(addUnreadableIds(page.unsupportedIds));
+      dispatch(setDownloadCursor({ nextSince: page.nextSince, hasMore: page.hasMore }));
+    } while (page.hasMore);
+  };
+
+/** Fetches the sessions before the cursor that the phone lacks or cannot read. */
+const downloadMissingSessions =
+  (run, index) =>
+  async (dispatch, getState, { backupApi }) => {
+    dispatch(flushChangedRecords());
+    const state = getState();
+    const isNeeded = (entry) =>
+      isMissingOnPhone(selectStoredRecord(state, entry.id), entry, run.owner) || selectUnreadableIds(state).includes(entry.id);
+
+    for (const { id } of [...index.values()].filter(isNeeded)) {
+      const remoteSession = await backupApi.getSession(run.token, id);
+      run.throwIfCanceled();
+      if (remoteSession === null) dispatch(addUnreadableIds([id]));
+      else await dispatch(mergeRemoteSession(remoteSession, run.owner));
     }
   };
+
+/** Merges the server's sessions into the phone's. It may queue sessions for upload. */
+export const downloadSessions = (run) => async (dispatch, getState) => {
+  run.throwIfCanceled();
+  if (!selectBackup(getState()).isComparisonDue) {
+    await dispatch(downloadPages(run));
+    return;
+  }
+
+  const index = await dispatch(fetchIndex(run));
+  await dispatch(compareWithIndex(index, run.owner));
+  await dispatch(downloadPages(run));
+  await dispatch(downloadMissingSessions(run, index));
+  run.throwIfCanceled();
+  dispatch(finishComparison());
+};

@@ -1,35 +1,55 @@
-import { getOwnerChange, getUploadChange, getUploadFailureChange, isClaimableBy, listUploadQueue } from '../../domain/sync';
-import { selectAllRecords, selectRecord } from '../historySlice';
-import { changeExistingSession } from '../historyThunks';
+import { REJECTION_CODES } from '../../config/syncModel';
+import { getUploadChange, getUploadFailureChange } from '../../domain/merge';
+import { createWrite, NO_CHANGE } from '../../domain/storageChange';
+import { listUploadQueue } from '../../domain/sync';
+import { selectAllRecords, selectStoredRecord } from '../historySlice';
+import { changeSessionInBatch, flushChangedRecords } from '../historyWriteThunks';
+import { applyRemoteChange } from './mergeThunks';
 
-/** Ownership is stored before the first upload, so that a session never reaches two accounts. */
-const claimLocalSessions =
-  ({ owner, isCancelled }) =>
-  async (dispatch, getState) => {
-    for (const { id } of selectAllRecords(getState()).filter((record) => isClaimableBy(record, owner))) {
-      if (isCancelled()) return;
-      await dispatch(changeExistingSession(id, (record) => getOwnerChange(record, owner)));
-    }
+/** Resolves with null if the events are missing or unreadable, also after an I/O error. */
+export const readStoredEvents =
+  (id) =>
+  (_dispatch, _getState, { diagnostics, sessionRepository }) =>
+    diagnostics.captureErrors('history_read_failed', () => sessionRepository.readEvents(id));
+
+/** Resolves with the events of session `id`. Unreadable events are repaired from the backup, or are null if it has none. */
+const readOrRepairEvents =
+  (id, token) =>
+  async (dispatch, _getState, { backupApi }) => {
+    const storedEvents = await dispatch(readStoredEvents(id));
+    if (storedEvents !== null) return storedEvents;
+
+    const remoteSession = await backupApi.getSession(token, id);
+    if (remoteSession === null || remoteSession.record.deleted) return null;
+    await dispatch(changeSessionInBatch(id, (record) => (record ? createWrite(record, remoteSession.events) : NO_CHANGE)));
+    return remoteSession.events;
+  };
+
+/** Resolves with the `rejection` that prevents the backup of `uploadedRecord`, or with null. */
+const sendSession =
+  (uploadedRecord, token) =>
+  async (dispatch, _getState, { backupApi }) => {
+    const { id, deleted } = uploadedRecord;
+    const events = deleted ? [] : await dispatch(readOrRepairEvents(id, token));
+    if (events === null) return { code: REJECTION_CODES.eventsUnreadable, field: null };
+
+    const { isApplied, conflictingSession } = await backupApi.putSession(token, { record: uploadedRecord, events });
+    if (!isApplied && conflictingSession === null) return { code: REJECTION_CODES.unsupportedFormat, field: null };
+
+    await dispatch(applyRemoteChange(id, (record) => getUploadChange(record, uploadedRecord, conflictingSession)));
+    return null;
   };
 
 const uploadSession =
   (id, token) =>
-  async (dispatch, getState, { backupApi, diagnostics, sessionRepository }) => {
-    const storedEvents = await diagnostics.captureErrors('history_read_failed', () => sessionRepository.readEvents(id));
-    const uploadedRecord = selectRecord(getState(), id);
-    const events = uploadedRecord.deleted ? [] : storedEvents;
+  async (dispatch, getState, { diagnostics }) => {
+    const uploadedRecord = selectStoredRecord(getState(), id);
     const markFailed = (rejection) =>
-      dispatch(changeExistingSession(id, (record) => getUploadFailureChange(record, uploadedRecord, rejection)));
-
-    // An upload without the events would erase the server's intact copy of them.
-    if (events === null) {
-      await markFailed({ code: 'events_unreadable', field: null });
-      return;
-    }
+      dispatch(changeSessionInBatch(id, (record) => getUploadFailureChange(record, uploadedRecord, rejection)));
 
     try {
-      const winner = await backupApi.putSession(token, { record: uploadedRecord, events });
-      await dispatch(changeExistingSession(id, (record) => getUploadChange(record, uploadedRecord, winner)));
+      const rejection = await dispatch(sendSession(uploadedRecord, token));
+      if (rejection) await markFailed(rejection);
     } catch (error) {
       if (error.isValidationError) {
         diagnostics.reportError('backup_rejected', error);
@@ -43,9 +63,11 @@ const uploadSession =
 
 /** Uploads the queue of the backup `run`. Rejects at the first failure that is not a validation error. */
 export const uploadSessions = (run) => async (dispatch, getState) => {
-  await dispatch(claimLocalSessions(run));
-  for (const { id } of listUploadQueue(selectAllRecords(getState()), run.owner)) {
-    if (run.isCancelled()) return;
+  dispatch(flushChangedRecords());
+  const records = selectAllRecords(getState());
+  for (const { id } of listUploadQueue(records, run.owner)) {
+    run.throwIfCanceled();
     await dispatch(uploadSession(id, run.token));
   }
+  dispatch(flushChangedRecords());
 };

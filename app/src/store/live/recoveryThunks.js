@@ -1,6 +1,8 @@
 import { resumeAfterInterruption } from '../../domain/session/interruption';
 import { endAtLastObservation, shouldDiscardSession } from '../../domain/session/lifecycle';
 import { isInProgress } from '../../domain/session/phase';
+import { setUnreadableCheckpointCount } from '../historySlice';
+import { removeCheckpoint } from '../historyThunks';
 import { liveActions, selectInterruptedSession, selectLiveSession } from './liveSlice';
 import { discardSession, saveSessionInBackground } from './saveThunks';
 
@@ -9,13 +11,31 @@ const saveOrDiscardSession = (session) =>
 
 const compareByStartTime = (first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt);
 
+/** A checkpoint whose removal failed outlives its session's record or tombstone, and must not bring the session back. */
+const listUnsavedSessions =
+  () =>
+  async (dispatch, _getState, { checkpointRepository, sessionRepository }) => {
+    const { sessions, unreadableCount } = await checkpointRepository.listCheckpoints();
+    dispatch(setUnreadableCheckpointCount(unreadableCount));
+
+    const unsavedSessions = [];
+    for (const session of sessions) {
+      const record = await sessionRepository.readRecord(session.id);
+      if (record === null) unsavedSessions.push(session);
+      else dispatch(removeCheckpoint(session.id));
+    }
+    return unsavedSessions;
+  };
+
 /** Offers the latest unfinished checkpoint for resumption, unless a new session has started. All other checkpoints go to History. */
 export const recoverSessions =
   () =>
-  async (dispatch, getState, { checkpointRepository, diagnostics }) => {
-    const checkpointedSessions = (await diagnostics.captureErrors('checkpoint_read_failed', checkpointRepository.listCheckpoints)) ?? [];
+  async (dispatch, getState, { diagnostics }) => {
+    const unsavedSessions = await diagnostics.captureErrors('checkpoint_read_failed', () => dispatch(listUnsavedSessions()));
+    if (unsavedSessions === null) return;
+
     const liveSession = selectLiveSession(getState());
-    const sessions = checkpointedSessions.filter((session) => session.id !== liveSession?.id).sort(compareByStartTime);
+    const sessions = unsavedSessions.filter((session) => session.id !== liveSession?.id).sort(compareByStartTime);
     const offeredSession = liveSession ? undefined : sessions.findLast(isInProgress);
 
     if (offeredSession) dispatch(liveActions.setInterruptedSession(offeredSession));

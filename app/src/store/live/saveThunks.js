@@ -1,33 +1,41 @@
 import { TOASTS } from '../../config/toasts';
-import { addToHistory } from '../historyThunks';
+import { selectCurrentOwner } from '../backup/accountSlice';
+import { addToHistory, deleteUnsavedSession, removeCheckpoint } from '../historyThunks';
 import { showToast } from '../toastSlice';
 import { liveActions } from './liveSlice';
 
-const SAVE_RETRY_INTERVAL_MS = 30000;
+const RETRY_INTERVAL_MS = 30000;
 
-/** Removes `session` from the store and removes its checkpoint. */
-const closeSession =
-  (session, returnRouteName) =>
-  (dispatch, _getState, { checkpointRepository, diagnostics }) => {
-    dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName }));
-    diagnostics.captureErrors('checkpoint_write_failed', () => checkpointRepository.removeCheckpoint(session));
-  };
+/** Dispatches `thunk` until it resolves with true, and shows `toast` after its first failure. */
+const retryUntilSuccess = (thunk, toast) => async (dispatch) => {
+  if (await dispatch(thunk)) return;
+  dispatch(showToast(toast));
+  const timer = setInterval(async () => {
+    if (await dispatch(thunk)) clearInterval(timer);
+  }, RETRY_INTERVAL_MS);
+};
 
-export const discardSession = (session) => closeSession(session, session.isPractice ? 'Training' : null);
+export const discardSession = (session) => (dispatch) => {
+  dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName: session.isPractice ? 'Training' : null }));
+  dispatch(retryUntilSuccess(deleteUnsavedSession(session), TOASTS.deleteDelayed));
+};
 
-/** Moves the ended `session` to History. On failure it resolves with false and keeps the checkpoint, which the next launch saves. */
-export const saveSession = (session) => async (dispatch) => {
-  const isSaved = await dispatch(addToHistory(session));
-  if (isSaved) dispatch(closeSession(session, 'History'));
-  return isSaved;
+/**
+ * Moves the ended `session` to History. `options` are those of `addToHistory`.
+ * On failure it resolves with false and keeps the checkpoint, which the next launch saves.
+ */
+export const saveSession = (session, options) => async (dispatch) => {
+  const isSaved = await dispatch(addToHistory(session, options));
+  if (!isSaved) return false;
+  dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName: 'History' }));
+  dispatch(removeCheckpoint(session.id));
+  return true;
 };
 
 /** Takes the ended `session` off the screen and saves it. It retries until the save succeeds, because the checkpoint may have failed too. */
-export const saveSessionInBackground = (session) => async (dispatch) => {
+export const saveSessionInBackground = (session) => (dispatch, getState) => {
+  // Another account may sign in before a retry succeeds.
+  const saveThunk = saveSession(session, { owner: selectCurrentOwner(getState()) });
   dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName: null }));
-  if (await dispatch(saveSession(session))) return;
-  dispatch(showToast(TOASTS.saveDelayed));
-  const timer = setInterval(async () => {
-    if (await dispatch(saveSession(session))) clearInterval(timer);
-  }, SAVE_RETRY_INTERVAL_MS);
+  return dispatch(retryUntilSuccess(saveThunk, TOASTS.saveDelayed));
 };
