@@ -1,4 +1,5 @@
 const { version } = require('./package.json');
+const privacyManifests = require('./privacyManifest');
 
 const BRAND_COLOR = '#14553A';
 const BUNDLE_IDENTIFIER = 'org.steadycpr.app';
@@ -16,7 +17,10 @@ module.exports = {
   ios: {
     bundleIdentifier: BUNDLE_IDENTIFIER,
     supportsTablet: true,
-    infoPlist: { UIBackgroundModes: ['audio'], NSLocationDefaultAccuracyReduced: true },
+    // The app's only encryption is the system's own HTTPS and keychain.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSLocationDefaultAccuracyReduced: true },
+    privacyManifests,
   },
   android: {
     package: BUNDLE_IDENTIFIER,
@@ -37,7 +41,9 @@ module.exports = {
     ],
   },
   plugins: [
-    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
+    ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true }],
+    // The iOS 27 SDK requires the scene life cycle, which Expo's template adopts only from SDK 58.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {

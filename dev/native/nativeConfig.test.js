@@ -7,6 +7,7 @@ const config = JSON.parse(await runExpo(APP_DIRECTORY, ['config', '--type', 'int
 const { infoPlist } = config._internal.modResults.ios;
 const { gradleProperties, manifest: manifestFile } = config._internal.modResults.android;
 const { manifest } = manifestFile;
+const { privacyManifests } = config.ios;
 
 const listPermissions = ({ isRemoved }) =>
   manifest['uses-permission']
@@ -28,12 +29,58 @@ describe('the iOS config', () => {
   it('allows background audio', () => {
     assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
   });
+
+  it('starts the app from a scene delegate', () => {
+    const [scene] = infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  });
+
+  it('declares that it uses only exempt encryption', () => {
+    assert.equal(infoPlist.ITSAppUsesNonExemptEncryption, false);
+  });
+});
+
+describe('the iOS privacy manifest', () => {
+  it('declares no tracking', () => {
+    assert.equal(privacyManifests.NSPrivacyTracking, false);
+  });
+
+  it('links the backup to the user, and not the diagnostics', () => {
+    const dataTypes = privacyManifests.NSPrivacyCollectedDataTypes.map((dataType) => [
+      dataType.NSPrivacyCollectedDataType,
+      dataType.NSPrivacyCollectedDataTypeLinked,
+    ]);
+
+    assert.deepEqual(dataTypes, [
+      ['NSPrivacyCollectedDataTypeEmailAddress', true],
+      ['NSPrivacyCollectedDataTypeHealth', true],
+      ['NSPrivacyCollectedDataTypeOtherUserContent', true],
+      ['NSPrivacyCollectedDataTypeOtherDiagnosticData', false],
+    ]);
+  });
+
+  it('gives a reason for each restricted API that the libraries use', () => {
+    const apiTypes = privacyManifests.NSPrivacyAccessedAPITypes.map((apiType) => [
+      apiType.NSPrivacyAccessedAPIType,
+      apiType.NSPrivacyAccessedAPITypeReasons,
+    ]);
+
+    assert.deepEqual(apiTypes, [
+      ['NSPrivacyAccessedAPICategoryDiskSpace', ['E174.1']],
+      ['NSPrivacyAccessedAPICategoryFileTimestamp', ['C617.1']],
+      ['NSPrivacyAccessedAPICategorySystemBootTime', ['35F9.1']],
+      ['NSPrivacyAccessedAPICategoryUserDefaults', ['CA92.1']],
+    ]);
+  });
 });
 
 describe('the Android config', () => {
-  it('requests high sensor sampling and coarse location, and no microphone', () => {
+  it('requests background playback, high sensor sampling and coarse location, and no microphone', () => {
     assert.deepEqual(listPermissions({ isRemoved: false }), [
       'ACCESS_COARSE_LOCATION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
@@ -49,6 +96,12 @@ describe('the Android config', () => {
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('declares the playback service and no other', () => {
+    const serviceNames = manifest.application[0].service.map(({ $: attributes }) => attributes['android:name']);
+
+    assert.deepEqual(serviceNames, ['expo.modules.audio.service.AudioControlsService']);
   });
 
   it('raises the storage cap', () => {
