@@ -2,17 +2,18 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import CLIP_MANIFEST from '../../assets/audio/voice/manifest.json';
+import { PLAYBACK_STATES } from '../config/playback';
 import { selectSettings } from '../store/settingsSlice';
 import { useServices } from './useServices';
 
 /**
  * Controls the bundled clip `audioFile`. It stops when the screen loses focus and pauses in the background.
- * `status` is 'stopped', 'playing', 'paused' or 'failed'.
+ * `status` is a value of PLAYBACK_STATES.
  */
 export const useClipPlayback = (audioFile) => {
   const { clipPlayer, diagnostics, lifecycle } = useServices();
   const { voiceRate } = useSelector(selectSettings);
-  const [status, setStatus] = useState('stopped');
+  const [status, setStatus] = useState(PLAYBACK_STATES.stopped);
   const [positionSec, setPositionSec] = useState(0);
 
   const runCommand = useCallback(
@@ -22,23 +23,24 @@ export const useClipPlayback = (audioFile) => {
         setStatus(nextStatus);
       } catch (error) {
         diagnostics.reportError('voice_clip_failed', error);
-        setStatus('failed');
+        setStatus(PLAYBACK_STATES.failed);
       }
     },
     [diagnostics]
   );
 
   const stopPlayback = useCallback(() => {
-    runCommand(clipPlayer.stop, 'stopped');
+    runCommand(clipPlayer.stop, PLAYBACK_STATES.stopped);
     setPositionSec(0);
   }, [clipPlayer, runCommand]);
 
-  useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
+  const stopOnBlur = useCallback(() => stopPlayback, [stopPlayback]);
+  useFocusEffect(stopOnBlur);
 
   useEffect(() => {
-    if (status !== 'playing') return undefined;
+    if (status !== PLAYBACK_STATES.playing) return undefined;
     return lifecycle.subscribe((isForeground) => {
-      if (!isForeground) runCommand(clipPlayer.pause, 'paused');
+      if (!isForeground) runCommand(clipPlayer.pause, PLAYBACK_STATES.paused);
     });
   }, [clipPlayer, lifecycle, runCommand, status]);
 
@@ -46,14 +48,14 @@ export const useClipPlayback = (audioFile) => {
   const handleStatus = (clipStatus) => {
     setPositionSec(clipStatus.positionSec ?? 0);
     if (clipStatus.hasFinished) stopPlayback();
-    else if (clipStatus.hasFailed) runCommand(clipPlayer.stop, 'failed');
-    else if (clipStatus.positionSec > 0) setStatus(clipStatus.isPlaying ? 'playing' : 'paused');
+    else if (clipStatus.hasFailed) runCommand(clipPlayer.stop, PLAYBACK_STATES.failed);
+    else if (clipStatus.positionSec > 0) setStatus(clipStatus.isPlaying ? PLAYBACK_STATES.playing : PLAYBACK_STATES.paused);
   };
 
   const togglePlayback = () => {
-    if (status === 'playing') runCommand(clipPlayer.pause, 'paused');
-    else if (status === 'paused') runCommand(clipPlayer.resume, 'playing');
-    else runCommand(() => clipPlayer.play({ audioFile, rate: voiceRate, onStatus: handleStatus }), 'playing');
+    if (status === PLAYBACK_STATES.playing) runCommand(clipPlayer.pause, PLAYBACK_STATES.paused);
+    else if (status === PLAYBACK_STATES.paused) runCommand(clipPlayer.resume, PLAYBACK_STATES.playing);
+    else runCommand(() => clipPlayer.play({ audioFile, rate: voiceRate, onStatus: handleStatus }), PLAYBACK_STATES.playing);
   };
 
   return { status, positionSec, durationSec: CLIP_MANIFEST[audioFile].durationSec, togglePlayback };

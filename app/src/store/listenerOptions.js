@@ -7,8 +7,16 @@ export const createChangeListener = (selectValue, onChange) => ({
 /** Returns listener options that run a task while `selectIsActive` is true. `startTask(dispatch)` returns the task's stop function. */
 export const createTaskListener = (selectIsActive, startTask) => {
   let stopTask = null;
-  return createChangeListener(selectIsActive, (isActive, { dispatch }) => {
+
+  const stopCurrentTask = () => {
     stopTask?.();
-    stopTask = isActive ? startTask(dispatch) : null;
+    stopTask = null;
+  };
+
+  return createChangeListener(selectIsActive, (isActive, { dispatch, getState }) => {
+    stopCurrentTask();
+    if (isActive) stopTask = startTask(dispatch);
+    // An action that `startTask` dispatches can end the task before its stop function exists.
+    if (!selectIsActive(getState())) stopCurrentTask();
   });
 };

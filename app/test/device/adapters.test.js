@@ -1,3 +1,4 @@
+import { setAudioModeAsync } from 'expo-audio';
 import { impactAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openURL } from 'expo-linking';
@@ -9,7 +10,7 @@ import { createDevice } from '../../src/services/device';
 import { createFakeDevice } from '../fakes/fakeDevice';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: { Medium: 'medium' } }));
 jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -20,12 +21,15 @@ jest.mock('expo-sensors', () => ({ Accelerometer: { addListener: jest.fn(), setU
 
 const device = createDevice();
 
-it.each(Object.keys(device).filter((adapterName) => adapterName !== 'keyValueStorage'))(
-  'has a fake of every member of %s',
-  (adapterName) => {
-    expect(Object.keys(createFakeDevice()[adapterName])).toEqual(expect.arrayContaining(Object.keys(device[adapterName])));
-  }
-);
+// `createUuid` is a function with no members, and the app uses only a part of AsyncStorage.
+const ADAPTER_NAMES = Object.keys(device).filter((adapterName) => !['createUuid', 'keyValueStorage'].includes(adapterName));
+
+it.each(ADAPTER_NAMES)('has a fake of every member of %s', (adapterName) => {
+  const memberNames = Object.keys(device[adapterName]);
+  const fakeAdapter = createFakeDevice()[adapterName];
+
+  expect(Object.keys(fakeAdapter)).toEqual(expect.arrayContaining(memberNames));
+});
 
 it('requests an accelerometer sample every 20 ms', () => {
   device.accelerometer.subscribe(jest.fn());
@@ -40,6 +44,16 @@ it('converts accelerometer timestamps to milliseconds', () => {
   Accelerometer.addListener.mock.lastCall[0]({ timestamp: 1.5, x: 0, y: 0, z: -1 });
 
   expect(onSample).toHaveBeenCalledWith({ timestampMs: 1500, x: 0, y: 0, z: -1 });
+});
+
+it('plays sound on silent, in the background and beside a call', () => {
+  device.audioSession.configure();
+
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+    shouldPlayInBackground: true,
+  });
 });
 
 it('opens the dialler with the exact digits', () => {

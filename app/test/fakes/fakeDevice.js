@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { createFakeBeatPlayer, createFakeClipPlayer, createFakeSpeech } from './fakeAudio';
+import { createEmitter } from './emitter';
+import { createFakeAudio } from './fakeAudio';
 import { createFakeLocale, createFakeLocation } from './fakeLocation';
 import { fakeLogger } from './fakeLogger';
 import { createFakeStorage } from './fakeStorage';
+import { resumeTimers, suspendTimers } from './fakeTimers';
 
-const createEmitter = () => {
-  const listeners = new Set();
+/** `emit(isForeground)` moves the app. On Android, its timers stop in the background. */
+const createFakeLifecycle = (platform) => {
+  const emitter = createEmitter();
   return {
-    listeners,
-    emit: (value) => [...listeners].forEach((listener) => listener(value)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+    ...emitter,
+    emit(isForeground) {
+      if (isForeground) resumeTimers();
+      else if (platform === 'android') suspendTimers();
+      emitter.emit(isForeground);
     },
   };
 };
@@ -28,30 +31,25 @@ const createFakeTokenStore = (token) => {
   return tokenStore;
 };
 
-/** Returns a fake of `createDevice()`. `voiceLog` lists what the speech engine and the clip player have played. */
-export const createFakeDevice = ({ appVersion = '1.0.0', storageEntries, token = null, ...countryOptions } = {}) => {
-  const voiceLog = [];
+/** Returns a fake of `createDevice()` that behaves like `platform`, 'ios' or 'android'. */
+export const createFakeDevice = ({ appVersion = '1.0.0', platform = 'ios', storageEntries, token = null, ...countryOptions } = {}) => {
   const reconnectEmitter = createEmitter();
 
   return {
-    voiceLog,
+    ...createFakeAudio(platform),
     accelerometer: { ...createEmitter(), isAvailable: async () => true },
-    appInfo: { appVersion, platform: 'ios' },
-    audioSession: { configure: jest.fn() },
-    beatPlayer: createFakeBeatPlayer(),
-    clipPlayer: createFakeClipPlayer(voiceLog),
+    appInfo: { appVersion, platform },
     createUuid: randomUUID,
     haptics: { playPulse: jest.fn() },
     keepAwake: { activate: jest.fn(), deactivate: jest.fn() },
     keyValueStorage: createFakeStorage(storageEntries),
-    lifecycle: createEmitter(),
+    lifecycle: createFakeLifecycle(platform),
     linking: { openDialer: jest.fn(), openSystemSettings: jest.fn() },
     locale: createFakeLocale(countryOptions),
     location: createFakeLocation(countryOptions),
     logger: fakeLogger,
     network: { subscribeToReconnect: reconnectEmitter.subscribe, emitReconnect: reconnectEmitter.emit },
     shareSheet: { shareText: jest.fn() },
-    speech: createFakeSpeech(voiceLog),
     tokenStore: createFakeTokenStore(token),
   };
 };

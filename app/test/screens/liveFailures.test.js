@@ -7,7 +7,9 @@ import { createPhone, throwSimulatedError, waitForever, isBeatAudible } from '..
 
 it.each([
   ['audioSession', 'configure'],
+  ['beatPlayer', 'reload'],
   ['beatPlayer', 'play'],
+  ['beatPlayer', 'setPlaybackServiceActive'],
   ['beatPlayer', 'getPositionMs'],
   ['beatPlayer', 'setVolume'],
   ['clipPlayer', 'play'],

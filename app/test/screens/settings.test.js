@@ -18,13 +18,13 @@ const startSessionAfter = async (changeSetting) => {
 it('silences only the voice with Voice off', async () => {
   const { device } = await startSessionAfter(() => toggleSwitch('Voice'));
 
-  expect(device).toMatchObject({ voiceLog: [], beatPlayer: { isPlaying: true } });
+  expect(device).toMatchObject({ voiceLog: [], beatPlayer: { isPlaying: true, volume: 1 } });
 });
 
 it('silences only the metronome with Metronome sound off', async () => {
   const { device } = await startSessionAfter(() => toggleSwitch('Metronome sound'));
 
-  expect(device).toMatchObject({ clipPlayer: { isPlaying: true }, beatPlayer: { isPlaying: false } });
+  expect(device).toMatchObject({ clipPlayer: { isPlaying: true }, beatPlayer: { volume: 0 } });
 });
 
 it('starts in the default input', async () => {

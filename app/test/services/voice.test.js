@@ -3,7 +3,7 @@ import { createCue } from '../../src/domain/session/cues';
 import { createServices } from '../../src/services';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
-import { createPhone, listSpokenLines } from '../support/phone';
+import { createPhone, listSpokenLines, throwSimulatedError } from '../support/phone';
 
 const STEP = createCue({ line: PROMPTS.placePhone, prefersClip: true, priority: 1 });
 const PACE = createCue({ line: PROMPTS.faster, priority: 2 });
@@ -14,10 +14,12 @@ let voice;
 
 const enqueueCues = (...cues) => cues.forEach((cue) => voice.updateCues({ startedCues: [cue], staleCues: [], rate: 1 }));
 
+const listSources = () => device.voiceLog.map((entry) => entry.source);
+
 installFakeClock();
 
 beforeEach(() => {
-  const phone = createPhone();
+  const phone = createPhone({ platform: 'android' });
   device = phone.device;
   voice = createServices(phone).voice;
 });
@@ -32,26 +34,36 @@ describe('the queue', () => {
   it.each([
     [900, ['Give two breaths']],
     [1000, ['Give two breaths', 'Faster']],
-  ])('holds a cue of lower priority until the current one ends (%i ms)', (elapsedMs, expectedLines) => {
+  ])('holds a cue of lower priority until the current one ends (%i ms)', (elapsedMs, expectedTexts) => {
     enqueueCues(BREATHS, PACE);
 
     jest.advanceTimersByTime(elapsedMs);
 
-    expect(listSpokenLines(device)).toEqual(expectedLines);
+    expect(listSpokenLines(device)).toEqual(expectedTexts);
   });
 
   it.each([
     [true, ['Faster', 'Give two breaths', 'Faster']],
     [false, ['Faster', 'Give two breaths']],
-  ])('repeats an interrupted cue only if it is essential (%s)', (isEssential, expectedLines) => {
+  ])('repeats an interrupted cue only if it is essential (%s)', (isEssential, expectedTexts) => {
     enqueueCues({ ...PACE, isEssential }, BREATHS);
 
     jest.advanceTimersByTime(5000);
 
-    expect(listSpokenLines(device)).toEqual(expectedLines);
+    expect(listSpokenLines(device)).toEqual(expectedTexts);
   });
 
-  it('never plays a cancelled cue', () => {
+  it('continues after a cue for which both the clip and the engine fail', () => {
+    allowLoggedErrors('speech_failed', 'voice_clip_failed');
+    jest.spyOn(device.speech, 'speak').mockImplementationOnce(throwSimulatedError);
+    device.clipPlayer.play = throwSimulatedError;
+
+    voice.updateCues({ startedCues: [BREATHS, PACE], staleCues: [], rate: 1 });
+
+    expect(listSpokenLines(device)).toEqual(['Faster']);
+  });
+
+  it('never plays a canceled cue', () => {
     enqueueCues(BREATHS, PACE);
 
     voice.updateCues({ startedCues: [], staleCues: [BREATHS, PACE] });
@@ -67,6 +79,92 @@ describe('the queue', () => {
     jest.advanceTimersByTime(3000);
 
     expect(device.clipPlayer.isPlaying).toBe(true);
+  });
+});
+
+describe('the fallback to speech', () => {
+  const failClip = ({ onStatus }) => setTimeout(() => onStatus({ hasFailed: true }), 10);
+
+  it.each([
+    ['throws', throwSimulatedError, 0],
+    ['reports an error', failClip, 10],
+    ['does not start in 1.5 s', () => {}, 1500],
+  ])('reads a voice line whose clip %s', (_description, play, elapsedMs) => {
+    allowLoggedErrors('voice_clip_failed');
+    device.clipPlayer.play = play;
+    enqueueCues({ ...PACE, prefersClip: true });
+
+    jest.advanceTimersByTime(elapsedMs);
+
+    expect(device.voiceLog).toEqual([{ source: 'speech', text: 'Faster', rate: 1 }]);
+  });
+
+  it('repeats a voice line whose clip the system has paused', () => {
+    enqueueCues(STEP);
+    jest.advanceTimersByTime(500);
+
+    device.clipPlayer.pause();
+    jest.advanceTimersByTime(1500);
+
+    expect(listSources()).toEqual(['clip', 'speech']);
+  });
+
+  it('does not repeat a clip that plays to its end', () => {
+    enqueueCues(STEP);
+
+    jest.advanceTimersByTime(20000);
+
+    expect(listSources()).toEqual(['clip']);
+  });
+});
+
+describe('without an English voice', () => {
+  beforeEach(() => {
+    device.speech.hasEnglishVoice = () => false;
+  });
+
+  it('plays the clip of a prompt at once', () => {
+    enqueueCues(PACE);
+
+    expect(device.voiceLog).toEqual([{ source: 'clip', text: 'Faster', rate: 1 }]);
+  });
+
+  it('does not give a failed clip to the engine', () => {
+    allowLoggedErrors('voice_clip_failed');
+    device.clipPlayer.play = throwSimulatedError;
+
+    enqueueCues(STEP);
+
+    expect(device.voiceLog).toEqual([]);
+  });
+});
+
+describe('while timers are suspended', () => {
+  beforeEach(() => {
+    device.beatPlayer.play();
+    device.lifecycle.emit(false);
+  });
+
+  it('continues after an utterance that never reports its end', () => {
+    device.speech.speak = (_text, { onStart }) => onStart();
+    enqueueCues(PACE, STEP);
+
+    jest.advanceTimersByTime(3000);
+
+    expect(device.clipPlayer.isPlaying).toBe(true);
+  });
+
+  it.each([
+    ['speech', 'speak', PACE, 'clip'],
+    ['clipPlayer', 'play', STEP, 'speech'],
+  ])('falls back if %s.%s has no effect', (adapterName, methodName, cue, expectedSource) => {
+    allowLoggedErrors('speech_failed');
+    device[adapterName][methodName] = () => {};
+    enqueueCues(cue);
+
+    jest.advanceTimersByTime(1500);
+
+    expect(listSources()).toEqual([expectedSource]);
   });
 });
 

@@ -1,3 +1,5 @@
+import { installTimerSuspension, resetTimerSuspension } from '../fakes/fakeTimers';
+
 /** 8 January 2027, 09:36 local time. */
 export const START_TIME_MS = new Date(2027, 0, 8, 9, 36).getTime();
 
@@ -7,6 +9,7 @@ export const DAY_MS = 86400000;
 export const installFakeClock = () => {
   beforeEach(() => {
     jest.useFakeTimers({ now: START_TIME_MS, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    installTimerSuspension();
   });
 };
 
@@ -14,5 +17,6 @@ export const installFakeClock = () => {
 export const cancelAllTimers = () => {
   const nowMs = Date.now();
   jest.clearAllTimers();
+  resetTimerSuspension();
   jest.setSystemTime(nowMs);
 };

@@ -14,7 +14,7 @@ export const restartPhone = ({ device, backupApi }, options) =>
 
 export const listSpokenLines = (device) => device.voiceLog.map((entry) => entry.text);
 
-export const isBeatAudible = ({ beatPlayer }) => beatPlayer.isPlaying && beatPlayer.volume > 0;
+export const isBeatAudible = ({ beatPlayer }) => beatPlayer.isPlaying && !beatPlayer.isMuted && beatPlayer.volume > 0;
 
 export const isAudioPlaying = (device) => isBeatAudible(device) || device.clipPlayer.isPlaying || device.speech.isPlaying;
 

@@ -1,9 +1,11 @@
 import { VOICE_CLIPS } from '../../../assets/audio/voice';
-import { createGuardedPlayer } from './audioPlayer';
+import { createPlayerController } from './playerController';
+
+const STATUS_INTERVAL_MS = 250;
 
 /** Returns the player of the bundled voice clips. All clips share one native player, because Android supports only a few dozen. */
 export const createClipPlayer = () => {
-  let player = null;
+  let controller = null;
   let statusListener = null;
 
   const forwardStatus = ({ currentTime, playing, didJustFinish, error }) =>
@@ -11,21 +13,21 @@ export const createClipPlayer = () => {
 
   const stop = () => {
     statusListener = null;
-    player?.pause();
+    controller?.pause();
   };
 
   return {
     /** Replaces the current clip. `onStatus` receives `{ positionSec, isPlaying, hasFinished, hasFailed }` until the next `play` or `stop`. */
     play({ audioFile, rate, onStatus }) {
       stop();
-      player ??= createGuardedPlayer({ source: null, onStatus: forwardStatus });
-      player.native.replace(VOICE_CLIPS[audioFile]);
-      player.native.setPlaybackRate(rate, 'medium');
+      controller ??= createPlayerController({ statusIntervalMs: STATUS_INTERVAL_MS, onStatus: forwardStatus });
+      controller.nativePlayer.replace(VOICE_CLIPS[audioFile]);
+      controller.nativePlayer.setPlaybackRate(rate, 'medium');
       statusListener = onStatus;
-      player.play();
+      controller.play();
     },
-    pause: () => player.pause(),
-    resume: () => player.play(),
+    pause: () => controller.pause(),
+    resume: () => controller.play(),
     stop,
   };
 };

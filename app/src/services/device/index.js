@@ -15,7 +15,7 @@ import { location } from './location';
 import { logger } from './logger';
 import { network } from './network';
 import { shareSheet } from './shareSheet';
-import { speech } from './speech';
+import { createSpeech } from './speech';
 import { tokenStore } from './tokenStore';
 
 /** Returns one adapter per phone capability. No other part of the app calls these native modules. */
@@ -36,6 +36,6 @@ export const createDevice = () => ({
   logger,
   network,
   shareSheet,
-  speech,
+  speech: createSpeech(),
   tokenStore,
 });

@@ -6,26 +6,19 @@ const CLOCK_INTERVAL_MS = 100;
 
 const selectBeatVolume = (state) => (selectIsSessionInProgress(state) ? getBeatVolume(selectLiveSession(state)) : BEAT_VOLUMES.off);
 
-const selectIsBeatAudible = (state) => selectBeatVolume(state) !== BEAT_VOLUMES.off;
+export const addMetronomeListeners = (startListening, { metronome, scheduler }) => {
+  const startClock = (dispatch) => scheduler.scheduleInterval(() => dispatch(liveActions.advanceClock()), CLOCK_INTERVAL_MS);
 
-export const addMetronomeListeners = (startListening, { metronome }) => {
-  startListening(
-    createTaskListener(selectIsSessionInProgress, (dispatch) => {
-      const timer = setInterval(() => dispatch(liveActions.advanceClock()), CLOCK_INTERVAL_MS);
-      return () => clearInterval(timer);
-    })
-  );
+  const startMetronome = (dispatch) => {
+    const handleCheck = ({ positionMs, isFailing }) => {
+      dispatch(liveActions.setAudioFailing(isFailing));
+      if (positionMs !== null) dispatch(liveActions.alignBeat(positionMs));
+    };
+    handleCheck({ positionMs: 0, isFailing: false });
+    return metronome.start(handleCheck);
+  };
 
   startListening(createChangeListener(selectBeatVolume, metronome.setVolume));
-
-  startListening(
-    createTaskListener(selectIsBeatAudible, (dispatch) => {
-      const handleStatus = ({ positionMs, isSilent }) => {
-        dispatch(liveActions.setAudioFailing(isSilent));
-        if (positionMs !== null) dispatch(liveActions.alignBeat(positionMs));
-      };
-      handleStatus({ positionMs: 0, isSilent: false });
-      return metronome.start(handleStatus);
-    })
-  );
+  startListening(createTaskListener(selectIsSessionInProgress, startClock));
+  startListening(createTaskListener(selectIsSessionInProgress, startMetronome));
 };
