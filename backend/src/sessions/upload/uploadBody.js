@@ -1,4 +1,3 @@
-import { PassThrough } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { ApiError } from '../../http/ApiError.js';
@@ -6,12 +5,14 @@ import { createBodyTooLargeError, createMalformedBodyError } from '../../http/bo
 
 const MAX_BODY_BYTES = 8 * 1024 * 1024;
 
-/** Uses `pipe`, because `pipeline` would destroy the connection when the reader stops early, and the client would get no response. */
-const createInflatedStream = (request) => {
+/** Returns an async iterable. Leaving it early does not destroy `request`, so the client still gets a response. */
+const iterateInflatedChunks = (request) => {
   const isGzipped = request.get('Content-Encoding')?.toLowerCase() === 'gzip';
-  const stream = isGzipped ? createGunzip() : new PassThrough();
-  finished(request).catch((error) => stream.destroy(error));
-  return request.pipe(stream);
+  if (!isGzipped) return request.iterator({ destroyOnReturn: false });
+
+  const gunzip = createGunzip();
+  finished(request).catch((error) => gunzip.destroy(error));
+  return request.pipe(gunzip);
 };
 
 /**
@@ -24,7 +25,7 @@ export const readUploadBody = async (request, reservation) => {
   const chunks = [];
   let byteCount = 0;
   try {
-    for await (const chunk of createInflatedStream(request)) {
+    for await (const chunk of iterateInflatedChunks(request)) {
       byteCount += chunk.length;
       if (byteCount > MAX_BODY_BYTES) throw createBodyTooLargeError(MAX_BODY_BYTES);
       reservation.reserveBytes(chunk.length);
@@ -38,6 +39,8 @@ export const readUploadBody = async (request, reservation) => {
 
 /** Resolves when the client has sent the rest of the body or has disconnected. Many clients read no response before that. */
 export const discardUnreadBody = async (request) => {
+  if (request.readableEnded) return;
+
   request.unpipe().resume();
   await Promise.allSettled([finished(request)]);
 };
