@@ -17,7 +17,7 @@ export const rejectUnknownRoute = (request) => {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
 };
 
-/** Returns the middleware that sends every error as JSON. Express recognises it by its four parameters. */
+/** Returns the middleware that sends every error as JSON. Express recognizes it by its four parameters. */
 export const createErrorHandler = (logger) => (error, request, response, next) => {
   const apiError = convertToApiError(error);
   const { status, headers, code, message, field } = apiError;

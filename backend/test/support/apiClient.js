@@ -8,7 +8,11 @@ const gzipJson = (value) => gzipSync(JSON.stringify(value));
 /** Returns a client that sends `token` with every request. */
 export const createUserClient = (url, token) => {
   const http = supertest.agent(url).auth(token, { type: 'bearer' });
-  const getPage = async (since) => (await http.get('/sessions').query({ since }).expect(200)).body;
+
+  const getPage = async (since) => {
+    const response = await http.get('/sessions').query({ since }).expect(200);
+    return response.body;
+  };
 
   return {
     http,
