@@ -7,7 +7,7 @@ import { PRACTICE_CALL_STEP, PROTOCOLS } from './protocols';
 import { RECOVERY_CARDS } from './recovery';
 import { VOICE_RATES } from './settings';
 
-const listVariants = (line) => [line, line.brief, line.withSensor].filter(Boolean);
+const listVariants = (voiceLine) => [voiceLine, voiceLine.brief, voiceLine.withSensor].filter(Boolean);
 
 /** Every `{ audioFile, speech }` that ships as a clip. A line that several age groups share appears once for each. */
 export const VOICE_LINES = [

@@ -5,9 +5,9 @@ import { allowLoggedErrors } from '../fakes/fakeLogger';
 import { installFakeClock } from '../support/clock';
 import { createPhone, listSpokenLines, throwSimulatedError } from '../support/phone';
 
-const STEP = createCue({ line: PROMPTS.placePhone, prefersClip: true, priority: 1 });
-const PACE = createCue({ line: PROMPTS.faster, priority: 2 });
-const BREATHS = createCue({ line: PROMPTS.giveBreaths, priority: 3 });
+const STEP = createCue({ voiceLine: PROMPTS.placePhone, prefersClip: true, priority: 1 });
+const PACE = createCue({ voiceLine: PROMPTS.faster, priority: 2 });
+const BREATHS = createCue({ voiceLine: PROMPTS.giveBreaths, priority: 3 });
 
 let device;
 let voice;

@@ -47,7 +47,9 @@ export const listCues = (steps, options) => {
   let previousPrompts = [];
   const collectCues = (session) => {
     const prompts = getActivePrompts(session);
-    diffCues(previousPrompts, prompts).startedCues.forEach(({ line }) => cues.push({ at: session.offsetMs, speech: line.speech }));
+    diffCues(previousPrompts, prompts).startedCues.forEach(({ voiceLine }) =>
+      cues.push({ at: session.offsetMs, speech: voiceLine.speech })
+    );
     previousPrompts = prompts;
     return session;
   };

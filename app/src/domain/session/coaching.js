@@ -37,11 +37,11 @@ const getAvailableMs = (session) => {
 /** Returns the first priority line that is due, or else the rotating line that has waited longest. */
 const findNextLine = (session) => {
   const context = getCoachingContext(session);
-  const getLastStartAt = (line) => session.coaching.startAtByAudioFile[line.audioFile];
+  const getLastStartAt = (voiceLine) => session.coaching.startAtByAudioFile[voiceLine.audioFile];
 
-  const isDue = (line) => {
-    const { conditions = {}, repeatIntervalMs = DEFAULT_REPEAT_INTERVAL_MS } = line;
-    const canRepeat = getLastStartAt(line) === undefined || session.offsetMs - getLastStartAt(line) >= repeatIntervalMs;
+  const isDue = (voiceLine) => {
+    const { conditions = {}, repeatIntervalMs = DEFAULT_REPEAT_INTERVAL_MS } = voiceLine;
+    const canRepeat = getLastStartAt(voiceLine) === undefined || session.offsetMs - getLastStartAt(voiceLine) >= repeatIntervalMs;
     return canRepeat && Object.entries(conditions).every(([name, value]) => context[name] === value);
   };
   const compareByLastStart = (first, second) => (getLastStartAt(first) ?? 0) - (getLastStartAt(second) ?? 0);
@@ -55,7 +55,8 @@ const isCoachingAllowed = (session) =>
 const isLineDue = ({ coaching, offsetMs }) =>
   Object.values(coaching.startAtByAudioFile).every((startAt) => offsetMs - startAt >= LINE_INTERVAL_MS);
 
-const isVoiceFree = (session) => getActivePrompts(session).every((prompt) => !prompt.line || PERSISTENT_PROMPT_IDS.includes(prompt.id));
+const isVoiceFree = (session) =>
+  getActivePrompts(session).every((prompt) => !prompt.voiceLine || PERSISTENT_PROMPT_IDS.includes(prompt.id));
 
 const startLine = (session, { audioFile }) => ({
   ...session,
@@ -74,6 +75,6 @@ export const advanceCoaching = (session) => {
   }
   if (!isCoachingAllowed(session) || !isLineDue(session) || !isVoiceFree(session)) return session;
 
-  const line = findNextLine(session);
-  return line && getMaxClipDurationMs(line) <= getAvailableMs(session) ? startLine(session, line) : session;
+  const voiceLine = findNextLine(session);
+  return voiceLine && getMaxClipDurationMs(voiceLine) <= getAvailableMs(session) ? startLine(session, voiceLine) : session;
 };

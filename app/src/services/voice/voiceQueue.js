@@ -10,7 +10,7 @@ export const createVoiceQueue = (voiceLinePlayer) => {
     currentCue = pendingCues.shift() ?? null;
     if (currentCue === null) return;
 
-    const { line: voiceLine, prefersClip, rate } = currentCue;
+    const { voiceLine, prefersClip, rate } = currentCue;
     voiceLinePlayer.play({ voiceLine, prefersClip, rate, onEnd: playNextCue });
   };
 

@@ -4,7 +4,7 @@ import { createChangeListener } from '../listenerOptions';
 import { selectSettings, updateSettings } from '../settingsSlice';
 import { selectActivePrompts, selectLiveSession } from './liveSlice';
 
-const VOICE_SAMPLE_CUE = createCue({ line: PROMPTS.voiceSample });
+const VOICE_SAMPLE_CUE = createCue({ voiceLine: PROMPTS.voiceSample });
 
 const selectSpokenPrompts = (state) => (selectLiveSession(state)?.sound.isVoiceOn ? selectActivePrompts(state) : []);
 

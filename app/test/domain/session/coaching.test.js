@@ -6,7 +6,7 @@ import { buildSession, elapseTime, getCard, listCueOffsets, listCues } from '../
 
 const TEN_MINUTES = elapseTime(600000);
 
-const findCoachingLine = (cue) => COACHING_LINES.find((line) => line.speech === cue.speech);
+const findCoachingLine = (cue) => COACHING_LINES.find((voiceLine) => voiceLine.speech === cue.speech);
 
 describe.each([
   { ageGroup: 'adult', rescuers: 1 },

@@ -5,7 +5,7 @@ import { getRemainingPushCount } from '../cycles';
 import { hasNotice, NOTICES } from '../notices';
 import { getProtocol, hasAdvancedAirway, isGuidedView } from '../protocol';
 import { getOpeningBreathNumber, isGivingOpeningBreaths } from '../steps';
-import { createCard, getViewLine } from './content';
+import { createCard, getVoiceLineForView } from './content';
 
 const TECHNIQUE_LEAD_COUNT = 10;
 
@@ -16,12 +16,12 @@ export const getTechniqueLeadCount = (session) =>
 export const getGiveBreathsPrompt = (session) =>
   isGivingBreaths(session) && {
     card: createCard(session, getProtocol(session).breathCard),
-    line: getViewLine(session, PROMPTS.giveBreaths),
+    voiceLine: getVoiceLineForView(session, PROMPTS.giveBreaths),
   };
 
 export const getPushAgainPrompt = (session) => {
   const isDue = isInBreathBreak(session) ? !isGivingBreaths(session) : hasNotice(session, NOTICES.pushAgain);
-  return isDue && { card: createCard(session, PROMPTS.pushAgain), line: PROMPTS.pushAgain };
+  return isDue && { card: createCard(session, PROMPTS.pushAgain), voiceLine: PROMPTS.pushAgain };
 };
 
 export const getConfirmBreathsPrompt = (session) => isInBreathBreak(session) && {};
@@ -29,17 +29,17 @@ export const getConfirmBreathsPrompt = (session) => isInBreathBreak(session) && 
 export const getAirwayBreathPrompt = (session) => {
   if (!hasAdvancedAirway(session) || session.phase !== PHASES.compressions) return null;
   const { isDue, breathNumber } = getAirwayBreath(session);
-  return isDue && { line: PROMPTS.airwayBreath, prefersClip: true, occurrence: breathNumber };
+  return isDue && { voiceLine: PROMPTS.airwayBreath, prefersClip: true, occurrence: breathNumber };
 };
 
 export const getOpeningBreathPrompt = (session) => {
-  const line = isGivingOpeningBreaths(session) && OPENING_BREATH_LINES[getOpeningBreathNumber(session) - 1];
-  return line && { line, prefersClip: true };
+  const voiceLine = isGivingOpeningBreaths(session) && OPENING_BREATH_LINES[getOpeningBreathNumber(session) - 1];
+  return voiceLine && { voiceLine, prefersClip: true };
 };
 
 export const getBreathTechniquePrompt = (session) => {
   const leadCount = getTechniqueLeadCount(session);
   if (session.phase !== PHASES.compressions || leadCount === 0 || getRemainingPushCount(session) > leadCount) return null;
-  const line = getProtocol(session).breathTechniqueLine;
-  return { card: createCard(session, { detail: line.speech }), line, prefersClip: true };
+  const voiceLine = getProtocol(session).breathTechniqueLine;
+  return { card: createCard(session, { detail: voiceLine.speech }), voiceLine, prefersClip: true };
 };

@@ -13,4 +13,4 @@ export const createCard = (session, content = {}) => {
 };
 
 /** Returns the brief variant of `prompt` in the Pro view, if it has one. */
-export const getViewLine = (session, prompt) => (isGuidedView(session) ? prompt : (prompt.brief ?? prompt));
+export const getVoiceLineForView = (session, prompt) => (isGuidedView(session) ? prompt : (prompt.brief ?? prompt));

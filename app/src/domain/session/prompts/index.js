@@ -10,7 +10,7 @@ import * as stoppedPrompts from './stoppedPrompts';
  * @property {string} id A value of PROMPT_IDS.
  * @property {number} priority A prompt with a higher value interrupts the voice of a lower one.
  * @property {{ text, detail, image, backgroundColor }} [card] What the guided view shows if no earlier prompt has a card.
- * @property {{ speech, audioFile }} [line] What is spoken when the prompt becomes active.
+ * @property {{ speech, audioFile }} [voiceLine] What is spoken when the prompt becomes active.
  * @property {boolean} [prefersClip] True if the line plays its clip, and false or absent if it uses the speech engine.
  * @property {number} [occurrence] The line is spoken again whenever this changes.
  */

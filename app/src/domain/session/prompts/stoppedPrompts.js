@@ -7,7 +7,7 @@ import { createCard } from './content';
 export const getPausePrompt = (session) => {
   const card = createCard(session, PAUSED_CARD);
   const announcementMs = getPauseAnnouncementMs(session);
-  return announcementMs > 0 && !session.isPractice ? { card, line: PROMPTS.paused, occurrence: announcementMs } : { card };
+  return announcementMs > 0 && !session.isPractice ? { card, voiceLine: PROMPTS.paused, occurrence: announcementMs } : { card };
 };
 
-export const getRecoveryPrompt = (session) => isGuidedView(session) && { line: RECOVERY_CARDS[session.ageGroup], prefersClip: true };
+export const getRecoveryPrompt = (session) => isGuidedView(session) && { voiceLine: RECOVERY_CARDS[session.ageGroup], prefersClip: true };
