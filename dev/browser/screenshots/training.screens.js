@@ -22,7 +22,7 @@ test('returning learner', async ({ app }) => {
   });
   await app.press('Training');
   await app.press('Child', 'tab');
-  await app.capture('training-progress');
+  await app.captureScrolledTo('Breaths matter for children', 'training-progress');
   await app.press('Adult', 'tab');
   await app.press(/^Using an AED/);
   await app.captureScrolledTo(/^One pad below/, 'training-lesson-aed');
@@ -32,7 +32,7 @@ test('audio failure', async ({ app }) => {
   await app.launch();
   await app.simulateServiceFailure('clipPlayer', 'play');
   await app.press('Training');
-  await app.press(/^Hand placement/);
+  await app.press(/^Compression depth/);
   await app.press('Play audio');
   await app.capture('training-lesson-audio-failed');
 });

@@ -12,6 +12,9 @@ const FILTER_OPTIONS = [
   { value: HISTORY_FILTERS.practice, label: 'Practice' },
 ];
 
+// At a larger scale, "Emergencies" breaks across lines on a small phone.
+const MAX_FILTER_FONT_SCALE = 1.1;
+
 const HistoryList = ({ records }) => {
   const [selectedFilter, setSelectedFilter] = useState(HISTORY_FILTERS.all);
   const canFilter = canFilterRecords(records);
@@ -23,7 +26,7 @@ const HistoryList = ({ records }) => {
     <>
       {canFilter && (
         <View style={styles.filter}>
-          <FontScaleLimit>
+          <FontScaleLimit maxScale={MAX_FILTER_FONT_SCALE}>
             <SegmentedControl label="Sessions to show" options={FILTER_OPTIONS} value={filter} onChange={setSelectedFilter} />
           </FontScaleLimit>
         </View>

@@ -10,12 +10,12 @@ import PracticeBadge from '../common/PracticeBadge';
 import Touchable from '../common/Touchable';
 import SyncLabel from './SyncLabel';
 
-/** Hands-only CPR completes no cycle, so its text has no cycle count. */
-const describeCounts = (record) => {
+/** Hands-only CPR completes no cycle, so it has no text for cycles. */
+const listCountTexts = (record) => {
   const { compressionCount, cycleCount, isEstimate } = getDisplayedCounts(record);
   const describeCount = (count, noun) => formatEstimate(`${formatInteger(count)} ${pluralize(count, noun)}`, isEstimate);
   const compressionText = describeCount(compressionCount, 'compression');
-  return cycleCount === 0 ? compressionText : `${compressionText} · ${describeCount(cycleCount, 'cycle')}`;
+  return cycleCount === 0 ? [compressionText] : [compressionText, describeCount(cycleCount, 'cycle')];
 };
 
 const renderDetail = (text) => (
@@ -27,6 +27,7 @@ const renderDetail = (text) => (
 const HistoryRow = ({ record, dateText, onPress }) => {
   const hasLargeText = useHasLargeText();
   const { icon, label } = PROTOCOLS[record.ageGroup];
+  const countsText = listCountTexts(record).join(hasLargeText ? '\n' : ' · ');
   const hasSeparateEstimate = hasMeasuredFigures(record) && record.estimatedCompressions > 0;
   const inTargetText = record.isPractice && record.inTargetPct !== null ? formatPercentage(record.inTargetPct) : null;
 
@@ -42,7 +43,7 @@ const HistoryRow = ({ record, dateText, onPress }) => {
           </AppText>
         </View>
         <View style={styles.countsLine}>
-          {renderDetail(describeCounts(record))}
+          {renderDetail(countsText)}
           {inTargetText && (
             <AppText aria-label={`${inTargetText} in the target rate`} variant="caption" weight="semiBold" isTabular style={styles.value}>
               {inTargetText}

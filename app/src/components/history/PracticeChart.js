@@ -6,6 +6,7 @@ import Icon from '../common/Icon';
 
 const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_WIDTH = 48;
 const BAR_RADIUS = 6;
 
 const describeChart = (records) => {
@@ -36,8 +37,16 @@ const PracticeChart = ({ records, bestRecord }) => {
 };
 
 const useStyles = createStylesHook((colors) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  column: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  chart: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingBottom: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    gap: SPACING.sm,
+  },
+  column: { flex: 1, maxWidth: MAX_BAR_WIDTH, alignItems: 'center', gap: SPACING.xs },
   bar: { alignSelf: 'stretch', minHeight: MIN_BAR_HEIGHT, borderRadius: BAR_RADIUS, backgroundColor: colors.success, opacity: 0.32 },
   bestBar: { backgroundColor: colors.primary, opacity: 1 },
 }));

@@ -26,7 +26,7 @@ const PracticeProgressCard = ({ progress }) => {
     <Card style={styles.card}>
       <View accessible>
         <View style={styles.row}>
-          <AppText variant="title" color="success">
+          <AppText variant="title" color={isPersonalBest ? 'success' : 'text'}>
             {formatPercentage(lastRecord.inTargetPct)}
           </AppText>
           <View style={styles.badge}>

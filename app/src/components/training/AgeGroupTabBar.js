@@ -3,6 +3,7 @@ import { PROTOCOLS } from '../../config/protocols';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../config/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
+import FontScaleLimit from '../common/FontScaleLimit';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 
@@ -27,7 +28,7 @@ const AgeGroupTabBar = ({ state, navigation, insets }) => {
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map(renderTab)}
+        <FontScaleLimit>{state.routes.map(renderTab)}</FontScaleLimit>
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADII } from '../../config/theme';
+import { RADII, SPACING } from '../../config/theme';
 import { useHasLargeText, useIsCompact } from '../../hooks/useLayout';
 import Icon from '../common/Icon';
 import Illustration from '../common/Illustration';
@@ -30,7 +30,7 @@ const LessonRow = ({ lesson, isOpened, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 114, borderRadius: RADII.tile },
+  thumbnail: { width: 105, marginVertical: SPACING.xs, borderRadius: RADII.tile },
   compactThumbnail: { width: 78 },
 });
 

@@ -1,17 +1,10 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
-import { TARGET_RATE } from '../../domain/rate';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
 import LastPracticeLabel from './LastPracticeLabel';
 import PracticeButton from './PracticeButton';
-
-const listFacts = ({ depthText, compressionsPerCycle1, compressionsPerCycle2, breaths }) => [
-  { label: 'Depth', value: depthText },
-  { label: 'Per minute', value: `${TARGET_RATE.min}–${TARGET_RATE.max}` },
-  { label: 'Alone', value: `${compressionsPerCycle1}:${breaths}` },
-  { label: 'In a pair', value: `${compressionsPerCycle2}:${breaths}` },
-];
+import ProtocolFacts from './ProtocolFacts';
 
 const ProtocolCard = ({ protocol }) => {
   const styles = useStyles();
@@ -25,18 +18,7 @@ const ProtocolCard = ({ protocol }) => {
           {protocol.ageText}
         </AppText>
       </View>
-      <View style={styles.facts}>
-        {listFacts(protocol).map(({ label, value }) => (
-          <View key={label} accessible>
-            <AppText variant="lead" weight="extraBold" color="accent">
-              {value}
-            </AppText>
-            <AppText variant="caption" color="onBrandMuted">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <ProtocolFacts protocol={protocol} />
       <View style={styles.practice}>
         <PracticeButton ageGroup={protocol.ageGroup} icon="play" variant="onBrand" style={styles.button} />
         <LastPracticeLabel />
@@ -47,7 +29,6 @@ const ProtocolCard = ({ protocol }) => {
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.brand },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
   practice: { gap: SPACING.sm },
   button: { minHeight: 48 },
 }));
