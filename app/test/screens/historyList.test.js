@@ -34,7 +34,7 @@ describe('a row', () => {
     ${200}            | ${0}                  | ${0}            | ${0}            | ${['200 compressions']}
     ${1040}           | ${1040}               | ${0}            | ${0}            | ${['≈ 1,040 compressions']}
     ${314}            | ${300}                | ${10}           | ${10}           | ${['≈ 314 compressions · ≈ 10 cycles']}
-    ${210}            | ${120}                | ${7}            | ${4}            | ${['90 compressions · 3 cycles', '≈ 120 more, from the beat']}
+    ${210}            | ${120}                | ${7}            | ${4}            | ${['90 compressions · 3 cycles', '≈ 120 more estimated']}
   `('shows the counts $expectedTexts', async ({ expectedTexts, ...counts }) => {
     await openHistory([buildSavedSession(counts)]);
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { PROTOCOLS } from '../../config/protocols';
 import { SPACING } from '../../config/theme';
 import { getDisplayedCounts, hasMeasuredFigures } from '../../domain/recordCounts';
-import { capitalize, formatDuration, formatEstimate, formatInteger, formatPercentage, pluralize } from '../../helpers/format';
+import { capitalize, formatCount, formatDuration, formatEstimate, formatInteger, formatPercentage } from '../../helpers/format';
 import { useHasLargeText } from '../../hooks/useLayout';
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
@@ -13,7 +13,7 @@ import SyncLabel from './SyncLabel';
 /** Hands-only CPR completes no cycle, so it has no text for cycles. */
 const listCountTexts = (record) => {
   const { compressionCount, cycleCount, isEstimate } = getDisplayedCounts(record);
-  const describeCount = (count, noun) => formatEstimate(`${formatInteger(count)} ${pluralize(count, noun)}`, isEstimate);
+  const describeCount = (count, noun) => formatEstimate(formatCount(count, noun), isEstimate);
   const compressionText = describeCount(compressionCount, 'compression');
   return cycleCount === 0 ? [compressionText] : [compressionText, describeCount(cycleCount, 'cycle')];
 };
@@ -50,7 +50,7 @@ const HistoryRow = ({ record, dateText, onPress }) => {
             </AppText>
           )}
         </View>
-        {hasSeparateEstimate && renderDetail(`≈ ${formatInteger(record.estimatedCompressions)} more, from the beat`)}
+        {hasSeparateEstimate && renderDetail(`≈ ${formatInteger(record.estimatedCompressions)} more estimated`)}
         {record.endedAt === null && renderDetail('End not recorded')}
         <View style={styles.wrappingLine}>
           {renderDetail(capitalize(dateText))}

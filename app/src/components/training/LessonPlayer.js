@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { PLAYBACK_STATES } from '../../config/playback';
 import { SPACING } from '../../config/theme';
 import { formatOffset } from '../../helpers/format';
 import { useClipPlayback } from '../../hooks/useClipPlayback';
@@ -11,7 +12,7 @@ import Touchable from '../common/Touchable';
 
 const LessonPlayer = ({ audioFile }) => {
   const { status, positionSec, durationSec, togglePlayback } = useClipPlayback(audioFile);
-  const isPlaying = status === 'playing';
+  const isPlaying = status === PLAYBACK_STATES.playing;
 
   return (
     <>
@@ -26,7 +27,7 @@ const LessonPlayer = ({ audioFile }) => {
           {formatOffset(positionSec)} / {formatOffset(durationSec)}
         </AppText>
       </Card>
-      {status === 'failed' && <Notice tone="danger" message="The audio could not play. The whole lesson is written below." />}
+      {status === PLAYBACK_STATES.failed && <Notice tone="danger" message="The audio could not play. The whole lesson is written below." />}
     </>
   );
 };
