@@ -10,12 +10,12 @@ import PracticeBadge from '../common/PracticeBadge';
 import Touchable from '../common/Touchable';
 import SyncLabel from './SyncLabel';
 
-/** Hands-only CPR completes no cycle, so it has no text for cycles. */
-const listCountTexts = (record) => {
+/** Hands-only CPR completes no cycle, so its text has no cycle count. */
+const describeCounts = (record) => {
   const { compressionCount, cycleCount, isEstimate } = getDisplayedCounts(record);
   const describeCount = (count, noun) => formatEstimate(formatCount(count, noun), isEstimate);
   const compressionText = describeCount(compressionCount, 'compression');
-  return cycleCount === 0 ? [compressionText] : [compressionText, describeCount(cycleCount, 'cycle')];
+  return cycleCount === 0 ? compressionText : `${compressionText} · ${describeCount(cycleCount, 'cycle')}`;
 };
 
 const renderDetail = (text) => (
@@ -27,7 +27,6 @@ const renderDetail = (text) => (
 const HistoryRow = ({ record, dateText, onPress }) => {
   const hasLargeText = useHasLargeText();
   const { icon, label } = PROTOCOLS[record.ageGroup];
-  const countsText = listCountTexts(record).join(hasLargeText ? '\n' : ' · ');
   const hasSeparateEstimate = hasMeasuredFigures(record) && record.estimatedCompressions > 0;
   const inTargetText = record.isPractice && record.inTargetPct !== null ? formatPercentage(record.inTargetPct) : null;
 
@@ -43,7 +42,7 @@ const HistoryRow = ({ record, dateText, onPress }) => {
           </AppText>
         </View>
         <View style={styles.countsLine}>
-          {renderDetail(countsText)}
+          {renderDetail(describeCounts(record))}
           {inTargetText && (
             <AppText aria-label={`${inTargetText} in the target rate`} variant="caption" weight="semiBold" isTabular style={styles.value}>
               {inTargetText}

@@ -58,10 +58,10 @@ export const CHILD_LESSONS = [
   },
   {
     topic: 'aed',
-    subtitle: 'Front and back under about 8',
+    subtitle: 'Front and back under about 8 years',
     images: [
       { name: 'aed-power', caption: 'Switch the AED on first. Its voice tells you what to do.' },
-      { name: 'pads-child', caption: 'Under about 8: one pad on the chest, one between the shoulder blades.' },
+      { name: 'pads-child', caption: 'Under about 8 years: one pad on the chest, one between the shoulder blades.' },
       { name: 'aed-analyse', caption: 'Nobody touches the child while the AED analyses or shocks.' },
     ],
     steps: [
