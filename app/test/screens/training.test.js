@@ -169,13 +169,13 @@ describe('"Practise now"', () => {
     expect(screen.getByText('Practice')).toBeOnTheScreen();
   });
 
-  it('shows the badge in the summary', async () => {
+  it('ends in the practice summary', async () => {
     await completeSetup();
     await touchPad();
 
     await endSession();
 
-    expect(screen.getByText('Practice')).toBeOnTheScreen();
+    expect(screen.getByText('Tap the pad or push a cushion to get feedback.')).toBeOnTheScreen();
   });
 
   it('starts a real session if Practice is switched off', async () => {
