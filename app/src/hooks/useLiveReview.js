@@ -9,8 +9,7 @@ import { selectLiveSession } from '../store/live/liveSlice';
  * so it is rebuilt only when `getRevision(session)`, or one of its fields, changes.
  */
 export const useLiveReview = (getRevision) => {
-  const isSameRevision = (previousSession, nextSession) =>
-    nextSession !== null && shallowEqual(getRevision(previousSession), getRevision(nextSession));
+  const isSameRevision = (previousSession, nextSession) => shallowEqual(getRevision(previousSession), getRevision(nextSession));
   const session = useSelector(selectLiveSession, isSameRevision);
 
   return useMemo(() => {

@@ -3,7 +3,7 @@ import { advanceTime, enterText, launchApp, pressButton, pressButtons, selectOpt
 import { endSession, tapPad } from '../support/liveScreen';
 import { buildSavedSession } from '../support/savedSession';
 
-const completePractice = async ({ sessions, tapCount = 12, ratePerMinute = 120 } = {}) => {
+const completePractice = async ({ sessions, tapCount = 15, ratePerMinute = 120 } = {}) => {
   const phone = await launchApp({ sessions });
   await pressButtons('Training', 'Practise now');
   await selectOption('Two minutes');
@@ -44,10 +44,13 @@ it('says that depth is not measured', async () => {
   expect(screen.getByText(/Depth is not measured/)).toBeOnTheScreen();
 });
 
-it('says how to get feedback if nothing was measured', async () => {
-  await completePractice({ tapCount: 0 });
+it.each([
+  [0, 'Tap the pad or push a cushion to get feedback.'],
+  [3, 'Push for longer to get feedback.'],
+])('says, after %i taps, "%s"', async (tapCount, expectedText) => {
+  await completePractice({ tapCount });
 
-  expect(screen.getByText('Tap the pad or push a cushion to get feedback.')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('Save and try again', () => {
@@ -61,7 +64,7 @@ describe('Save and try again', () => {
 
   it('saves the practice, which the next one is compared with', async () => {
     await pressButton('Save and try again');
-    await tapPad({ tapCount: 12, ratePerMinute: 150 });
+    await tapPad({ tapCount: 15, ratePerMinute: 150 });
     await endSession();
 
     expect(screen.getByText('Down from 100% last time')).toBeOnTheScreen();

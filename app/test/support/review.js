@@ -5,6 +5,8 @@ import { endSession } from '../../src/domain/session/lifecycle';
 import { createSessionReport } from '../../src/domain/session/report';
 import { buildSession, elapseTime } from './liveSession';
 
+const MEASURED_RECORD = { status: 'saved', avgRate: 110, inTargetPct: 100, totalCompressions: 30, estimatedCompressions: 0 };
+
 export const TEAM_OPTIONS = { viewMode: 'pro', rescuers: 2 };
 
 /** Returns the Review of a session that ran `steps` and was then ended, unless they ended it. */
@@ -15,7 +17,7 @@ export const reviewSession = (steps, options) => {
 };
 
 /** Returns the Review of `events`, with a record that has a rate and no estimate. */
-export const reviewEvents = (events) => buildReview({ record: { status: 'saved', avgRate: 110, estimatedCompressions: 0 }, events });
+export const reviewEvents = (events) => buildReview({ record: MEASURED_RECORD, events });
 
 export const analyzeRhythm = (durationMs, recordDecision) => [startAnalysis, elapseTime(durationMs), recordDecision];
 

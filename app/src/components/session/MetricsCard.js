@@ -3,15 +3,24 @@ import { describeEstimate, describeFigures } from '../../config/review/figures';
 import { PACES } from '../../config/sessionModel';
 import { SPACING } from '../../config/theme';
 import { classifyRate } from '../../domain/rate';
-import { useHasLargeText } from '../../hooks/useLayout';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useContentWidth, useHasLargeText } from '../../hooks/useLayout';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-const COLUMN_WIDTHS = ['34%', '35%', '30%'];
+const MIN_THREE_COLUMN_WIDTH = 325;
+
+const useColumnWidths = () => {
+  const hasLargeText = useHasLargeText();
+  const contentWidth = useContentWidth();
+  const fontScale = useFontScale();
+  if (hasLargeText) return ['100%'];
+  return contentWidth < MIN_THREE_COLUMN_WIDTH * fontScale ? ['50%', '49%'] : ['35%', '35%', '29%'];
+};
 
 /** Shows the figures whose keys in `describeFigures` are `figureKeys`. The sentences of `caveats` follow that on any estimate. */
 const MetricsCard = ({ review, figureKeys, caveats = [] }) => {
-  const hasLargeText = useHasLargeText();
+  const columnWidths = useColumnWidths();
   const figures = describeFigures(review);
   const caption = [describeEstimate(review), ...caveats].filter(Boolean).join(' ');
   const isWarningByKey = {
@@ -21,7 +30,7 @@ const MetricsCard = ({ review, figureKeys, caveats = [] }) => {
 
   const renderFigure = (key, index) => {
     const { label, value, text } = figures[key];
-    const width = hasLargeText ? '100%' : COLUMN_WIDTHS[index % COLUMN_WIDTHS.length];
+    const width = columnWidths[index % columnWidths.length];
     return (
       <View key={key} accessible aria-label={`${label}: ${value ?? text ?? 'None'}`} style={{ width }}>
         <AppText variant="heading" color={isWarningByKey[key] ? 'warning' : 'text'}>

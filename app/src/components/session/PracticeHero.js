@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { describeProgress } from '../../config/review/findings';
 import { RADII, SPACING } from '../../config/theme';
 import { TARGET_RATE } from '../../domain/rate';
+import { hasComparableRate } from '../../domain/recordCounts';
 import { findPreviousPractice } from '../../domain/review/practice';
 import { formatOptional, formatPercentage } from '../../helpers/format';
 import { useHasLargeText } from '../../hooks/useLayout';
@@ -15,8 +16,10 @@ import ProgressRing from '../common/ProgressRing';
 
 const RING_SIZE = 94;
 
-const getContent = ({ inTargetPct }, previousPractice) => {
+const getContent = (record, previousPractice) => {
+  const { inTargetPct } = record;
   if (inTargetPct === null) return { title: 'Rate not measured', text: 'Tap the pad or push a cushion to get feedback.' };
+  if (!hasComparableRate(record)) return { title: 'In the target rate', text: 'Push for longer to get feedback.' };
   const targetText = `${TARGET_RATE.min} to ${TARGET_RATE.max} a minute`;
   return { title: 'In the target rate', text: previousPractice ? describeProgress(inTargetPct, previousPractice.inTargetPct) : targetText };
 };

@@ -4,7 +4,7 @@ import { isDrawnInStrip, STRIP_STYLES } from './stripStyles';
 
 export const STRIP_HEIGHT = 22;
 
-// A long pause is taller than its neighbours and unrecorded time is thinner, so that colour is not their only mark.
+// A long pause is taller than its neighbors and unrecorded time is thinner, so that color is not their only mark.
 const REGULAR_HEIGHT = 16;
 const THIN_HEIGHT = 4;
 const MIN_PAUSE_WIDTH = 3;

@@ -4,6 +4,9 @@ import { SPACING } from '../../config/theme';
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
 
+/** Puts no-break spaces into a quantity such as "≈ 14 s". */
+const joinQuantities = (text) => text.replace(/([≈\d]) /g, '$1\u00A0');
+
 /** `time` is the formatted time of `entry`. */
 const TimelineRow = ({ entry, time, style }) => {
   const { icon, label, detail, isWarning } = describeEntry(entry);
@@ -24,7 +27,7 @@ const TimelineRow = ({ entry, time, style }) => {
         <AppText variant="secondary" weight="semiBold" color={color} style={entry.isUndone && styles.undone}>
           {label}
         </AppText>
-        {detail && ` · ${detail}`}
+        {detail && ` · ${joinQuantities(detail)}`}
       </AppText>
     </View>
   );

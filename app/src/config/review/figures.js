@@ -77,7 +77,7 @@ export const describeFigures = (review) => {
 export const describeEstimate = ({ record, counts }) => {
   const { estimatedCompressions, estimatedCycles, totalCompressions } = record;
   if (estimatedCompressions === 0) return null;
-  if (counts.isEstimate) return 'Estimated from the beat. The rate was not measured.';
+  if (counts.isEstimate) return 'Estimated from the beat. No rate was measured.';
   const cyclesText = estimatedCycles > 0 ? ` and ≈ ${formatCount(estimatedCycles, 'cycle')}` : '';
   const estimateText = `≈ ${formatCount(estimatedCompressions, 'compression')}${cyclesText}`;
   return `Plus ${estimateText} estimated from the beat: ≈ ${formatCount(totalCompressions, 'compression')} in all.`;

@@ -1,9 +1,9 @@
 /* A practice gets at most two findings: one on the rate, and one on the pauses. */
 import { FINDING_IDS } from '../../config/review/model';
 import { TARGET_RATE } from '../rate';
+import { hasComparableRate } from '../recordCounts';
 import { listRatedCompressions } from './rateChart';
 
-const MIN_RATED_COMPRESSIONS = 10;
 const MIN_STEADY_PERCENTAGE = 80;
 const MIN_FADING_DROP = 10;
 
@@ -47,14 +47,14 @@ const classifyPauses = ({ longestPause, longPauseCount }) => {
 /** Returns the findings of `review`, each an `id` with its figures. There are none if too little was measured. */
 export const listPracticeFindings = (review) => {
   const rates = listRatedCompressions(review).map((compression) => compression.value);
-  if (rates.length < MIN_RATED_COMPRESSIONS) return [];
+  if (!hasComparableRate(review.record) || rates.length === 0) return [];
   return [findFading(rates) ?? classifyDistribution(rates), classifyPauses(review.metrics)];
 };
 
-/** Returns the latest practice with a measured rate among those `records` that started before `record`, or null. */
+/** Returns the latest practice with a comparable rate among those `records` that started before `record`, or null. */
 export const findPreviousPractice = (records, record) => {
   const getStartMs = ({ startedAt }) => Date.parse(startedAt);
   return records
-    .filter((candidate) => candidate.isPractice && candidate.inTargetPct !== null && getStartMs(candidate) < getStartMs(record))
+    .filter((candidate) => candidate.isPractice && hasComparableRate(candidate) && getStartMs(candidate) < getStartMs(record))
     .reduce((latest, candidate) => (latest === null || getStartMs(candidate) > getStartMs(latest) ? candidate : latest), null);
 };

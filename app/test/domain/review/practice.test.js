@@ -1,7 +1,8 @@
 import { describeFinding } from '../../../src/config/review/findings';
 import { findPreviousPractice, listPracticeFindings } from '../../../src/domain/review/practice';
 import { createRun } from '../../support/events';
-import { reviewEvents } from '../../support/review';
+import { addCompressions } from '../../support/liveSession';
+import { reviewEvents, reviewSession } from '../../support/review';
 
 const listFindingTexts = (events) => {
   const findings = listPracticeFindings(reviewEvents(events));
@@ -33,12 +34,24 @@ it.each([
   expect(listFindingTexts(events)[1]).toContain(expectedText);
 });
 
-it('has no findings for fewer than 10 compressions with a rate', () => {
-  expect(listFindingTexts(createRun(0, 9))).toEqual([]);
+it.each([
+  [14, 0],
+  [15, 2],
+])('has, for %i compressions, %i findings', (compressionCount, expectedCount) => {
+  const review = reviewSession([addCompressions(compressionCount)], { isPractice: true });
+
+  expect(listPracticeFindings(review)).toHaveLength(expectedCount);
 });
 
 describe('findPreviousPractice', () => {
-  const createRecord = (day, fields) => ({ startedAt: `2027-01-0${day}T09:00:00.000Z`, isPractice: true, inTargetPct: 50, ...fields });
+  const createRecord = (day, fields) => ({
+    startedAt: `2027-01-0${day}T09:00:00.000Z`,
+    isPractice: true,
+    inTargetPct: 50,
+    totalCompressions: 30,
+    estimatedCompressions: 0,
+    ...fields,
+  });
 
   it('returns the latest earlier practice', () => {
     const records = [createRecord(1), createRecord(4), createRecord(2)];
@@ -49,6 +62,7 @@ describe('findPreviousPractice', () => {
   it.each([
     ['an emergency', createRecord(4, { isPractice: false })],
     ['a practice without a rate', createRecord(4, { inTargetPct: null })],
+    ['a practice of three taps', createRecord(4, { totalCompressions: 3 })],
     ['the practice itself', createRecord(5)],
   ])('skips %s', (_description, record) => {
     expect(findPreviousPractice([record], createRecord(5))).toBeNull();
