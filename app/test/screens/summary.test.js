@@ -56,6 +56,15 @@ describe('a note of 518 characters', () => {
     expect(phone.device.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining(LONG_NOTE));
   });
 
+  it('is shown whole in Session Detail after a force-quit', async () => {
+    await advanceTime(5000);
+    await relaunchApp(phone);
+
+    await pressButtons('History', 'Adult');
+
+    expect(screen.getByText(LONG_NOTE, { exact: false })).toBeOnTheScreen();
+  });
+
   it('is whole after Restart CPR', async () => {
     await pressButton('Restart CPR');
     await endSession();

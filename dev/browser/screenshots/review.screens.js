@@ -100,6 +100,15 @@ test('detail: note and sheets', async ({ app }) => {
   await app.capture('detail-delete-sheet');
 });
 
+test('detail: unsaved notes', async ({ app }) => {
+  const unsavedNotes = [
+    { reason: 'replaced', text: 'Handed over at 08:20.' },
+    { reason: 'tooLong', text: LONG_NOTE },
+  ];
+  await openDetail(app, {}, { unsavedNotes });
+  await app.capture('detail-unsaved-notes');
+});
+
 for (const [stateName, behavior] of Object.entries({ loading: 'hang', unreadable: 'throw' })) {
   test(`detail: ${stateName}`, async ({ app }) => {
     await app.launch({ storageEntries: createSessionEntries({ startedAt: STARTED_AT }) });

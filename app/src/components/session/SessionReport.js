@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeSetup, listOmissions } from '../../config/review/figures';
 import { SPACING } from '../../config/theme';
 import { buildReview } from '../../domain/review';
+import RecordNotices from '../account/RecordNotices';
 import AppText from '../common/AppText';
 import Notice from '../common/Notice';
 import PracticeBadge from '../common/PracticeBadge';
@@ -13,15 +14,7 @@ import Timeline from './Timeline';
 
 const FIGURE_KEYS = ['duration', 'compressions', 'cycles', 'averageRate', 'inTarget', 'shocks', 'handsOn', 'longestPause', 'firstShock'];
 
-const describeRejection = ({ code, field }) => {
-  if (code === 'events_unreadable') return 'Its timeline could not be read on this phone.';
-  if (code === 'body_too_large') return 'It is too large for the server.';
-  if (field === 'updatedAt') return 'This phone’s clock is ahead. Correct it, then tap “Back up now” in Account.';
-  if (field === 'note') return 'The server did not accept the note. Edit it to try again.';
-  return 'The server did not accept it. Update the app, then tap “Back up now” in Account.';
-};
-
-/** The read-only part of Session Detail. `events` is null if they could not be read. */
+/** The part of Session Detail above the note. `events` is null if they could not be read. */
 const SessionReport = ({ record, events }) => {
   const review = buildReview({ record, events });
 
@@ -34,7 +27,7 @@ const SessionReport = ({ record, events }) => {
         {record.isPractice && <PracticeBadge />}
         <SyncLabel record={record} />
       </View>
-      {record.rejection && <Notice tone="warning" message={`This session is not backed up. ${describeRejection(record.rejection)}`} />}
+      <RecordNotices record={record} />
       <MetricsCard review={review} figureKeys={FIGURE_KEYS} caveats={listOmissions(review)} />
       {events === null ? (
         <Notice tone="warning" message="The chart and timeline of this session could not be read." />
