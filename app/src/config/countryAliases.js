@@ -1,6 +1,6 @@
 /**
  * Search terms by country code: abbreviations, everyday, former and native names, and well-known regions. Never displayed.
- * Search ignores case, accents, spaces and punctuation, so such variants need no entry.
+ * Search ignores case, accents, spaces, punctuation and a leading "the", so such variants need no entry.
  */
 export const COUNTRY_ALIASES = {
   AE: ['UAE', 'Emirates', 'Dubai', 'Abu Dhabi', 'الإمارات'],
@@ -23,7 +23,6 @@ export const COUNTRY_ALIASES = {
   BN: ['Brunei Darussalam'],
   BQ: ['Bonaire', 'Sint Eustatius', 'St Eustatius', 'Statia', 'Saba', 'Netherlands Antilles'],
   BR: ['Brasil'],
-  BS: ['The Bahamas'],
   BT: ['Druk Yul'],
   BY: ['Byelorussia', 'Belorussia', 'Беларусь'],
   BZ: ['British Honduras'],
@@ -60,7 +59,6 @@ export const COUNTRY_ALIASES = {
   GF: ['Guyane', 'French Guyana'],
   GG: ['Channel Islands', 'Alderney', 'Sark'],
   GL: ['Kalaallit Nunaat', 'Grønland', 'Gronland'],
-  GM: ['The Gambia'],
   GN: ['Guinée', 'Guinea-Conakry'],
   GQ: ['Guinea Ecuatorial'],
   GR: ['Hellas', 'Ellada', 'Crete', 'Ελλάδα'],
@@ -87,7 +85,7 @@ export const COUNTRY_ALIASES = {
   KI: ['Gilbert Islands'],
   KM: ['Comores'],
   KN: ['St Kitts and Nevis'],
-  KP: ['DPRK', 'Korea', "Democratic People's Republic of Korea", '조선'],
+  KP: ['DPRK', "Democratic People's Republic of Korea", '조선'],
   KR: ['ROK', 'Korea', 'Republic of Korea', 'Hanguk', '한국', '대한민국'],
   KW: ['الكويت'],
   KY: ['Caymans', 'Grand Cayman'],
@@ -117,14 +115,14 @@ export const COUNTRY_ALIASES = {
   MV: ['Dhivehi Raajje'],
   MZ: ['Moçambique'],
   NC: ['Nouvelle-Calédonie'],
-  NL: ['Holland', 'The Netherlands', 'Nederland'],
+  NL: ['Holland', 'Nederland'],
   NO: ['Norge', 'Noreg'],
   NP: ['नेपाल'],
   NZ: ['Aotearoa'],
   OM: ['عمان'],
   PF: ['Tahiti', 'Bora Bora', 'Polynésie française'],
   PG: ['PNG'],
-  PH: ['The Philippines', 'Pilipinas'],
+  PH: ['Pilipinas'],
   PK: ['پاکستان'],
   PL: ['Polska'],
   PM: ['St Pierre and Miquelon'],
@@ -140,7 +138,7 @@ export const COUNTRY_ALIASES = {
   SD: ['السودان'],
   SE: ['Sverige'],
   SG: ['Singapura', '新加坡'],
-  SH: ['St Helena', 'Ascension Island'],
+  SH: ['St Helena', 'Ascension Island', 'Tristan da Cunha'],
   SI: ['Slovenija'],
   SJ: ['Spitsbergen'],
   SK: ['Slovak Republic', 'Slovensko', 'Czechoslovakia'],
@@ -163,7 +161,7 @@ export const COUNTRY_ALIASES = {
   UM: ['United States Minor Outlying Islands', 'Midway Atoll', 'Wake Island'],
   US: ['USA', 'America', 'United States of America', 'Estados Unidos', 'Alaska', 'Hawaii'],
   UZ: ['Oʻzbekiston', 'Узбекистан'],
-  VA: ['Holy See', 'The Vatican', 'Vaticano'],
+  VA: ['Holy See', 'Vatican', 'Vaticano'],
   VC: ['St Vincent and the Grenadines'],
   VG: ['BVI'],
   VI: ['USVI', 'United States Virgin Islands'],

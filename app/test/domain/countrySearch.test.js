@@ -55,6 +55,37 @@ describe('searchCountries', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
+  it.each([
+    ['the UK', 'United Kingdom'],
+    ['The Gambia', 'Gambia'],
+    ['S. Korea', 'South Korea'],
+    ['N.Korea', 'North Korea'],
+    ['Korea, South', 'South Korea'],
+    ['Dom Rep', 'Dominican Republic'],
+    ['trinidad tobago', 'Trinidad and Tobago'],
+    ['Tristan', 'Saint Helena'],
+  ])('reads the informal name %p as %s', (query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
+  it.each([
+    ['Columbia', 'Colombia'],
+    ['Phillipines', 'Philippines'],
+    ['Isreal', 'Israel'],
+    ['Scottland', 'United Kingdom'],
+    ['Swizer', 'Switzerland'],
+  ])('reads the misspelling %p as %s', (query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
+  it('adds no similar name to a correct one', () => {
+    expect(searchNames('Iran')).toEqual(['Iran']);
+  });
+
+  it.each(['Korea', 'kore'])('ranks South Korea above North Korea for %p', (query) => {
+    expect(searchNames(query)).toEqual(['South Korea', 'North Korea']);
+  });
+
   it('ranks an exact alias above a name prefix', () => {
     expect(searchNames('uk')).toEqual(['United Kingdom', 'Ukraine']);
   });
