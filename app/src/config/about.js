@@ -34,8 +34,8 @@ export const ABOUT_SECTIONS = [
     icon: 'award',
     title: 'Credits',
     paragraphs: [
-      'Emergency numbers: travel advice from the governments of the UK, Ireland, Australia and the US; the ITU; Wikipedia contributors (CC BY-SA 4.0); the Android Open Source Project (Apache 2.0); EmergencyNumberAPI (ODbL 1.0). Contains public sector information licensed under the Open Government Licence v3.0.',
-      'Borders: country-coder (ISC). Typeface: Figtree (OFL). Icons: Feather (MIT) and Material Design Icons (Apache 2.0). Recorded voice: CMU ARCTIC SLT, by Carnegie Mellon University and the HTS Working Group.',
+      'Emergency numbers: travel advice from the governments of the UK, Ireland, Australia, the US, Canada, Austria, Switzerland, Spain, Finland, France, Italy, South Korea and the Netherlands; the ITU; Wikipedia contributors (CC BY-SA 4.0); the Android Open Source Project (Apache 2.0); EmergencyNumberAPI (ODbL 1.0). Contains public sector information licensed under the Open Government Licence v3.0.',
+      'Borders: country-coder (ISC). Time zones: countries-and-timezones (MIT). Typeface: Figtree (OFL). Icons: Feather (MIT) and Material Design Icons (Apache 2.0). Recorded voice: CMU ARCTIC SLT, by Carnegie Mellon University and the HTS Working Group.',
     ],
   },
 ];

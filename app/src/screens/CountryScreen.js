@@ -6,26 +6,29 @@ import EmptyState from '../components/common/EmptyState';
 import GroupedRow from '../components/common/GroupedRow';
 import Icon from '../components/common/Icon';
 import IconButton from '../components/common/IconButton';
-import RadioRow from '../components/common/RadioRow';
-import RowGroup from '../components/common/RowGroup';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
 import TextField from '../components/common/TextField';
+import AutomaticCountry from '../components/country/AutomaticCountry';
 import CountryRow from '../components/country/CountryRow';
-import { COUNTRY_SOURCE_LABELS } from '../config/countryLabels';
 import { CONTENT_COLUMN, SPACING } from '../config/theme';
 import { searchCountries } from '../domain/countrySearch';
-import { selectAutomaticCountry } from '../store/countrySlice';
+import { findCountry } from '../domain/emergencyNumbers';
 import { selectSettings, updateSettings } from '../store/settingsSlice';
 
-const describeDetection = ({ country, source }) => (country ? `${country.name}, ${COUNTRY_SOURCE_LABELS[source]}` : 'No country detected');
+/** Returns the matches of `query`. Without a query, `chosenCountry` (a row or null) comes first, so that its tick is in view. */
+const listCountries = (query, chosenCountry) => {
+  const countries = searchCountries(query);
+  if (query !== '' || chosenCountry === null) return countries;
+  return [chosenCountry, ...countries.filter((country) => country !== chosenCountry)];
+};
 
 const CountryScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const { countryOverride } = useSelector(selectSettings);
-  const automaticCountry = useSelector(selectAutomaticCountry);
   const [query, setQuery] = useState('');
-  const countries = searchCountries(query);
+  const chosenCountry = findCountry(countryOverride);
+  const countries = listCountries(query, chosenCountry);
 
   const clearQuery = () => setQuery('');
 
@@ -37,12 +40,14 @@ const CountryScreen = ({ navigation }) => {
   const renderCountry = ({ item: country, index }) => (
     <View style={CONTENT_COLUMN}>
       <GroupedRow isFirst={index === 0} isLast={index === countries.length - 1}>
-        <CountryRow
-          country={country}
-          isSelected={country.countryCode === countryOverride}
-          onPress={() => chooseCountry(country.countryCode)}
-        />
+        <CountryRow country={country} isSelected={country === chosenCountry} onPress={() => chooseCountry(country.countryCode)} />
       </GroupedRow>
+    </View>
+  );
+
+  const listHeader = (
+    <View style={styles.controls}>
+      <AutomaticCountry isSelected={chosenCountry === null} onPress={() => chooseCountry(null)} />
     </View>
   );
 
@@ -65,15 +70,6 @@ const CountryScreen = ({ navigation }) => {
           }
           onChangeText={setQuery}
         />
-        <RowGroup>
-          <RadioRow
-            icon="navigation"
-            title="Automatic"
-            subtitle={describeDetection(automaticCountry)}
-            isSelected={countryOverride === null}
-            onPress={() => chooseCountry(null)}
-          />
-        </RowGroup>
       </View>
       {countries.length > 0 ? (
         // The key resets the scroll position for each query.
@@ -82,6 +78,7 @@ const CountryScreen = ({ navigation }) => {
           data={countries}
           keyExtractor={(country) => country.countryCode}
           renderItem={renderCountry}
+          ListHeaderComponent={query === '' ? listHeader : null}
           keyboardShouldPersistTaps="handled"
         />
       ) : (
@@ -98,7 +95,7 @@ const CountryScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  controls: { ...CONTENT_COLUMN, gap: SPACING.md, paddingBottom: SPACING.md },
+  controls: { ...CONTENT_COLUMN, paddingBottom: SPACING.md },
   clearButton: { marginRight: -SPACING.md },
 });
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import CallButton from '../components/call/CallButton';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
@@ -9,19 +9,23 @@ import Logo from '../components/common/Logo';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
+import SuggestionNotice from '../components/country/SuggestionNotice';
 import { DISCLAIMER_POINTS } from '../config/disclaimer';
 import { SPACING } from '../config/theme';
 import { useIsCompact } from '../hooks/useLayout';
+import { selectSuggestion } from '../store/countrySlice';
 import { acknowledgeDisclaimer } from '../store/launchThunks';
 
 const DisclaimerScreen = () => {
   const dispatch = useDispatch();
   const isCompact = useIsCompact();
+  const suggestion = useSelector(selectSuggestion);
+  const hasRoomForPicture = !isCompact || suggestion === null;
 
   return (
     <ScreenFrame>
       <ScreenBody>
-        <Illustration name="push-adult" style={isCompact && styles.compactIllustration} />
+        {hasRoomForPicture && <Illustration name="push-adult" style={isCompact && styles.compactIllustration} />}
         <Logo isSmall />
         <AppText role="heading" variant="title">
           Before you start
@@ -39,6 +43,7 @@ const DisclaimerScreen = () => {
         ))}
       </ScreenBody>
       <ScreenFooter>
+        <SuggestionNotice />
         <CallButton labelPrefix="Emergency right now? Call" variant="dangerLink" size="inline" />
         <Button label="I understand" onPress={() => dispatch(acknowledgeDisclaimer())} />
       </ScreenFooter>

@@ -1,23 +1,61 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import FontScaleLimit from '../components/common/FontScaleLimit';
-import Logo from '../components/common/Logo';
 import ScreenBody from '../components/common/ScreenBody';
 import ScreenFrame from '../components/common/ScreenFrame';
+import SuggestionNotice from '../components/country/SuggestionNotice';
 import ActionBar from '../components/home/ActionBar';
-import CountryConflictNotice from '../components/home/CountryConflictNotice';
 import CountryLine from '../components/home/CountryLine';
 import DisclaimerBanner from '../components/home/DisclaimerBanner';
 import EmergencyNumbers from '../components/home/EmergencyNumbers';
+import HomeHeader from '../components/home/HomeHeader';
 import ResumeSheet from '../components/home/ResumeSheet';
 import StartButton from '../components/home/StartButton';
-import { useHasLargeText } from '../hooks/useLayout';
+import { CONTENT_COLUMN, SPACING } from '../config/theme';
+import { useCallSheetCleanup } from '../hooks/useCallSheetCleanup';
+import { useHasLargeText, useIsCompact } from '../hooks/useLayout';
+import { selectSuggestion } from '../store/countrySlice';
 import { selectInterruptedSession } from '../store/live/liveSlice';
 
 const HomeScreen = ({ navigation }) => {
   const interruptedSession = useSelector(selectInterruptedSession);
+  const suggestion = useSelector(selectSuggestion);
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
+  const hasRoomForBanner = !isCompact || suggestion === null;
 
-  // With large text, the banner would push Start CPR off the screen.
-  const isBannerLast = useHasLargeText();
+  useCallSheetCleanup();
+
+  const startButton = <StartButton onPress={() => navigation.navigate('Setup')} />;
+  const countryLine = <CountryLine onPress={() => navigation.navigate('Country')} />;
+
+  // The call buttons are fixed at the bottom, so the notice takes its height from the part above them.
+  const fixedLayout = (
+    <>
+      <ScreenBody>
+        <HomeHeader />
+        {hasRoomForBanner && <DisclaimerBanner />}
+        {startButton}
+      </ScreenBody>
+      <View style={styles.numbers}>
+        <SuggestionNotice isAnswerable />
+        {countryLine}
+        <EmergencyNumbers />
+      </View>
+    </>
+  );
+
+  // Large text leaves no room for a fixed part. The notice and the banner follow the buttons that they must not move.
+  const scrollingLayout = (
+    <ScreenBody>
+      <HomeHeader />
+      {startButton}
+      {countryLine}
+      <EmergencyNumbers />
+      <SuggestionNotice isAnswerable />
+      <DisclaimerBanner />
+    </ScreenBody>
+  );
 
   const resumeSheet = interruptedSession && (
     <FontScaleLimit>
@@ -27,18 +65,14 @@ const HomeScreen = ({ navigation }) => {
 
   return (
     <ScreenFrame hasBottomBar overlay={resumeSheet}>
-      <ScreenBody>
-        <Logo />
-        {!isBannerLast && <DisclaimerBanner />}
-        <StartButton onPress={() => navigation.navigate('Setup')} />
-        <CountryConflictNotice />
-        <CountryLine onPress={() => navigation.navigate('Country')} />
-        <EmergencyNumbers />
-        {isBannerLast && <DisclaimerBanner />}
-      </ScreenBody>
+      {hasLargeText ? scrollingLayout : fixedLayout}
       <ActionBar />
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  numbers: { ...CONTENT_COLUMN, gap: SPACING.sm, paddingBottom: SPACING.md },
+});
 
 export default HomeScreen;

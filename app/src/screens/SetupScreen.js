@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import CallBanner from '../components/call/CallBanner';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
@@ -11,10 +11,12 @@ import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
 import ScreenHeader from '../components/common/ScreenHeader';
 import SwitchRow from '../components/common/SwitchRow';
+import SuggestionNotice from '../components/country/SuggestionNotice';
 import EmergencySetup from '../components/setup/EmergencySetup';
 import PracticeSetup from '../components/setup/PracticeSetup';
 import { DRILLS, INPUT_MODES } from '../config/sessionModel';
 import { SPACING } from '../config/theme';
+import { selectSuggestion } from '../store/countrySlice';
 import { startSession } from '../store/live/liveThunks';
 
 const INITIAL_EMERGENCY_SETUP = { ageGroup: null, rescuers: 1 };
@@ -23,6 +25,7 @@ const INITIAL_PRACTICE_SETUP = { rescuers: 1, inputMode: INPUT_MODES.tap, drill:
 /** Training passes the parameter `practiceAgeGroup`. The two setups are kept apart, because an emergency has no default age group. */
 const SetupScreen = ({ route }) => {
   const dispatch = useDispatch();
+  const suggestion = useSelector(selectSuggestion);
   const practiceAgeGroup = route.params?.practiceAgeGroup;
   const isFromTraining = practiceAgeGroup !== undefined;
   const [isPractice, setIsPractice] = useState(isFromTraining);
@@ -35,6 +38,7 @@ const SetupScreen = ({ route }) => {
       <ScreenHeader title={isPractice ? 'Practice setup' : 'Emergency'} />
       <ScreenBody>
         <CallBanner isPractice={isPractice} />
+        <SuggestionNotice isPractice={isPractice} />
         {isFromTraining && (
           <RowGroup>
             <SwitchRow
@@ -49,7 +53,7 @@ const SetupScreen = ({ route }) => {
         {isPractice ? (
           <PracticeSetup setup={practiceSetup} onChange={setPracticeSetup} />
         ) : (
-          <EmergencySetup setup={emergencySetup} isDense={isFromTraining} onChange={setEmergencySetup} />
+          <EmergencySetup setup={emergencySetup} isDense={isFromTraining || suggestion !== null} onChange={setEmergencySetup} />
         )}
       </ScreenBody>
       <ScreenFooter>

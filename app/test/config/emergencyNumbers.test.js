@@ -1,6 +1,8 @@
 import COUNTRIES from '../../src/config/emergencyNumbers.json';
 
-const isNumberOrNull = (value) => value === null || (typeof value === 'string' && /^\d{2,7}$/.test(value));
+const ROWS_WITH_ALTERNATE = COUNTRIES.filter((country) => 'alternateAmbulance' in country);
+
+const isNumberOrNull = (value) => value === null || (typeof value === 'string' && /^\d{2,9}$/.test(value));
 
 describe('emergencyNumbers.json', () => {
   it('has 250 rows', () => {
@@ -17,6 +19,31 @@ describe('emergencyNumbers.json', () => {
 
   it.each(['ambulance', 'police', 'fire', 'general'])('stores every %s number as a string of digits or null', (service) => {
     expect(COUNTRIES.filter((country) => !isNumberOrNull(country[service]))).toEqual([]);
+  });
+
+  it('has 63 alternate ambulance numbers', () => {
+    expect(ROWS_WITH_ALTERNATE).toHaveLength(63);
+  });
+
+  it('stores every alternate number as a string of digits', () => {
+    expect(ROWS_WITH_ALTERNATE.filter((country) => !isNumberOrNull(country.alternateAmbulance))).toEqual([]);
+  });
+
+  it.each(['ambulance', 'general'])('has no alternate number that repeats the %s number', (service) => {
+    expect(ROWS_WITH_ALTERNATE.filter((country) => country.alternateAmbulance === country[service])).toEqual([]);
+  });
+
+  it.each([
+    { countryCode: 'CK', ambulance: '998' },
+    { countryCode: 'GA', fire: '112' },
+    { countryCode: 'MA', ambulance: '150', fire: '150' },
+    { countryCode: 'MH', ambulance: '911', fire: '911', general: '911' },
+  ])('has the mobile numbers of $countryCode, which older lists give differently', (expectedFields) => {
+    expect(COUNTRIES).toContainEqual(expect.objectContaining(expectedFields));
+  });
+
+  it('marks 28 rows as unconfirmed', () => {
+    expect(COUNTRIES.filter((country) => country.isUnconfirmed)).toHaveLength(28);
   });
 
   it('lacks an ambulance number only in the documented rows', () => {

@@ -1,4 +1,10 @@
-import { findCountry, getPrimaryNumber, getSecondaryNumbers } from '../../src/domain/emergencyNumbers';
+import {
+  findCountry,
+  getAlternateNumber,
+  getPrimaryNumber,
+  getSecondaryNumbers,
+  getServiceNumber,
+} from '../../src/domain/emergencyNumbers';
 
 const COUNTRY_WITH_GENERAL_NUMBER_ONLY = { ambulance: null, police: null, fire: null, general: '999' };
 
@@ -65,7 +71,9 @@ describe('getSecondaryNumbers', () => {
   });
 
   it('omits a service that has no number', () => {
-    expect(getSecondaryNumbers(findCountry('MH'))).toEqual([{ service: 'police', number: '6258666' }]);
+    const country = { ambulance: '115', police: '110', fire: null, general: null };
+
+    expect(getSecondaryNumbers(country)).toEqual([{ service: 'police', number: '110' }]);
   });
 
   it('omits a general number that is already the primary number', () => {
@@ -74,5 +82,29 @@ describe('getSecondaryNumbers', () => {
 
   it('returns no numbers for an unknown country', () => {
     expect(getSecondaryNumbers(null)).toEqual([]);
+  });
+});
+
+describe('getAlternateNumber', () => {
+  it.each([
+    ['the alternate number', 'IN', '108'],
+    ['the alternate number before the general one', 'ID', '118'],
+    ['the general number', 'FR', '112'],
+    ['the alternate number of a row without an ambulance number', 'CD', '103'],
+    ['null if the general number is the primary one', 'US', null],
+    ['null if there is neither', 'JP', null],
+    ['null for an unknown country', null, null],
+  ])('returns %s', (_description, countryCode, expectedNumber) => {
+    expect(getAlternateNumber(findCountry(countryCode))).toBe(expectedNumber);
+  });
+});
+
+describe('getServiceNumber', () => {
+  it.each([
+    ['the number of the service', { ambulance: '144', fire: '118', general: '999' }, '118'],
+    ['the general number for a service without one', { ambulance: '144', fire: null, general: '999' }, '999'],
+    ['112 for an unknown country', null, '112'],
+  ])('returns %s', (_description, country, expectedNumber) => {
+    expect(getServiceNumber(country, 'fire')).toBe(expectedNumber);
   });
 });

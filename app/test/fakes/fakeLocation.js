@@ -2,7 +2,7 @@
 export const createFakeLocation = ({ coordinates = null }) => {
   const location = {
     coordinates,
-    permission: coordinates ? 'granted' : 'denied',
+    permission: coordinates ? 'granted' : 'requestable',
     getPermission: async () => location.permission,
     requestPermission: jest.fn(async () => location.permission),
     getCoordinates: async () => location.coordinates,
@@ -10,4 +10,8 @@ export const createFakeLocation = ({ coordinates = null }) => {
   return location;
 };
 
-export const createFakeLocale = ({ regionCode = 'FR' }) => ({ getRegionCode: () => regionCode, getLanguageTag: () => 'en-GB' });
+export const createFakeLocale = ({ regionCode = 'FR', timeZone = 'UTC' }) => ({
+  getRegionCode: () => regionCode,
+  getTimeZone: () => timeZone,
+  getLanguageTag: () => 'en-GB',
+});

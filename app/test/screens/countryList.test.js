@@ -33,12 +33,6 @@ it('overrides the country with the chosen one', async () => {
   expect(screen.getByRole('button', { name: 'Call Ambulance 999' })).toBeOnTheScreen();
 });
 
-it('marks the current override', async () => {
-  await openCountryList({ settings: { countryOverride: 'AL' } });
-
-  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Albania/);
-});
-
 it('removes the override with "Automatic"', async () => {
   await openCountryList({ settings: { countryOverride: 'AL' } });
 
@@ -53,4 +47,20 @@ it('says when nothing matches', async () => {
   await enterText('Search countries', 'atlantis');
 
   expect(screen.getByText('No country found')).toBeOnTheScreen();
+});
+
+it('shows the override as the first country, ticked', async () => {
+  await openCountryList({ settings: { countryOverride: 'TH' } });
+
+  const [, firstCountry] = screen.getAllByRole('radio');
+  expect(firstCountry).toHaveTextContent(/Thailand/);
+  expect(firstCountry).toBeChecked();
+});
+
+it('leaves the override out of results that it does not match', async () => {
+  await openCountryList({ settings: { countryOverride: 'TH' } });
+
+  await enterText('Search countries', 'Isreal');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Israel/);
 });

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
-import { launchApp, pressButton, pressButtons } from '../support/app';
+import { advanceTime, launchApp, pressButton, pressButtons } from '../support/app';
 import { completeSetup, launchSession } from '../support/liveScreen';
 import { throwSimulatedError } from '../support/phone';
+
+const CALL_STEP_OFFSET_MS = 5000;
 
 it.each([
   ['AU', 'Call Ambulance 000', '000'],
@@ -22,7 +24,31 @@ it.each([
 it('says where no ambulance number is known', async () => {
   await launchApp({ regionCode: 'AQ' });
 
-  expect(screen.getByText('No ambulance number is known here. 112 is worth trying.')).toBeOnTheScreen();
+  expect(screen.getByText('No ambulance number is known. Try 112.')).toBeOnTheScreen();
+});
+
+it('says that the number of Bolivia is unconfirmed', async () => {
+  await launchApp({ regionCode: 'BO' });
+
+  expect(screen.getByText(/unconfirmed/)).toBeOnTheScreen();
+});
+
+it('does not call the number of France unconfirmed', async () => {
+  await launchApp({ regionCode: 'FR' });
+
+  expect(screen.queryByText(/unconfirmed/)).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['FR', ['Start CPR'], 'France 15 · speaker on, then come back'],
+  [null, ['Start CPR'], 'Country unknown, 112 · speaker on, then come back'],
+  ['FR', ['Training', 'Practise now'], 'A real emergency? France 15'],
+])('in region %s, the Setup behind %j names the country: "%s"', async (regionCode, buttonNames, expectedText) => {
+  await launchApp({ regionCode });
+
+  await pressButtons(...buttonNames);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 it('dials the ambulance from Setup', async () => {
@@ -51,16 +77,46 @@ it('shows the number to dial by hand if the dialler does not open', async () => 
   expect(screen.getByText('The call did not start. Dial 15 by hand.')).toBeOnTheScreen();
 });
 
+describe('the call step of a session is kept', () => {
+  const expectCallStep = async () => {
+    await completeSetup();
+    await advanceTime(CALL_STEP_OFFSET_MS);
+    expect(screen.getByText('Call on speaker')).toBeOnTheScreen();
+  };
+
+  it('if the dialler did not open', async () => {
+    allowLoggedErrors('dialler_failed');
+    const { device } = await launchApp();
+    device.linking.openDialer = throwSimulatedError;
+
+    await pressButtons('Start CPR', 'Call emergency now');
+
+    await expectCallStep();
+  });
+
+  it('if only the call sheet opened', async () => {
+    await launchApp({ timeZone: 'Asia/Tokyo' });
+
+    await pressButtons('Start CPR', 'Call emergency now', 'Close');
+
+    await expectCallStep();
+  });
+});
+
 describe.each([
-  ['Setup', () => pressButton('Call emergency now')],
-  ['Live Session', () => completeSetup().then(() => pressButton('Call 15'))],
-])('a call from %s in practice mode', (_screenName, requestCall) => {
+  ['Setup', 'UTC', ['Call emergency now'], '15'],
+  ['the notice on Setup', 'Asia/Tokyo', ['Call 119'], '119'],
+  ['the call sheet of Setup', 'Asia/Tokyo', ['Call emergency now', /^Call 15,/], '15'],
+  ['Live Session', 'UTC', ['Continue', 'Call 15'], '15'],
+  ['the call sheet of Live Session', 'Asia/Tokyo', ['Continue', 'Call 119 or 15', /^Call 119,/], '119'],
+  ['Options', 'UTC', ['Continue', 'Options', 'What to say on the call', /^Call 15,/], '15'],
+  ['"No answer?"', 'UTC', ['Continue', 'Options', 'What to say on the call', 'No answer? Try 112'], '112'],
+])('a call from %s in a practice', (_origin, timeZone, buttonNames, expectedNumber) => {
   let device;
 
   beforeEach(async () => {
-    ({ device } = await launchApp());
-    await pressButtons('Training', 'Practise now');
-    await requestCall();
+    ({ device } = await launchApp({ timeZone }));
+    await pressButtons('Training', 'Practise now', ...buttonNames);
   });
 
   it('asks before dialling', () => {
@@ -68,9 +124,9 @@ describe.each([
     expect(device.linking.openDialer).not.toHaveBeenCalled();
   });
 
-  it('dials after confirmation', async () => {
-    await pressButton('Call 15');
+  it(`dials ${expectedNumber} after confirmation`, async () => {
+    await pressButton(`Call ${expectedNumber}`);
 
-    expect(device.linking.openDialer).toHaveBeenCalledWith('15');
+    expect(device.linking.openDialer.mock.calls).toEqual([[expectedNumber]]);
   });
 });

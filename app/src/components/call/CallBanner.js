@@ -1,41 +1,31 @@
-import { View } from 'react-native';
-import { RADII, SPACING } from '../../config/theme';
-import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
-import { createStylesHook } from '../../hooks/useTheme';
-import AppText from '../common/AppText';
-import IconTile from '../common/IconTile';
-import Touchable from '../common/Touchable';
+import { useDispatch, useSelector } from 'react-redux';
+import { UNKNOWN_COUNTRY_LABEL } from '../../config/countryLabels';
+import { SERVICES } from '../../config/countryModel';
+import { getPrimaryNumber } from '../../domain/emergencyNumbers';
+import { useCallSheetCleanup } from '../../hooks/useCallSheetCleanup';
+import { useIsCompact } from '../../hooks/useLayout';
+import { callService } from '../../store/callThunks';
+import { selectResolvedCountry } from '../../store/countrySlice';
+import CallCard from './CallCard';
 
-/** Dials the primary emergency number. If `isPractice`, it asks first. */
+/** The call button of Setup. If `isPractice`, it asks before dialling. */
 const CallBanner = ({ isPractice }) => {
-  const styles = useStyles();
-  const { number, serviceLabel, dialNumber } = usePrimaryNumber({ isPractice });
+  const dispatch = useDispatch();
+  const isCompact = useIsCompact();
+  const { country } = useSelector(selectResolvedCountry);
+  const number = getPrimaryNumber(country);
+  const numberText = country ? `${country.name} ${number}` : `${UNKNOWN_COUNTRY_LABEL}, ${number}`;
+  const advice = isCompact ? 'speaker\u00a0on' : 'speaker on, then\u00a0come\u00a0back';
+
+  useCallSheetCleanup();
 
   return (
-    <Touchable style={styles.banner} onPress={dialNumber}>
-      <IconTile name="phone-call" size={50} color="danger" backgroundColor="onDanger" isRound />
-      <View style={styles.titles}>
-        <AppText variant="heading" color="onDanger">
-          Call emergency now
-        </AppText>
-        <AppText variant="secondary" weight="semiBold" color="onDanger">
-          {serviceLabel} {number} · use the speaker
-        </AppText>
-      </View>
-    </Touchable>
+    <CallCard
+      title="Call emergency now"
+      subtitle={isPractice ? `A real emergency? ${numberText}` : `${numberText} · ${advice}`}
+      onPress={() => dispatch(callService(SERVICES.ambulance, { isPractice }))}
+    />
   );
 };
-
-const useStyles = createStylesHook((colors) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADII.card,
-    backgroundColor: colors.danger,
-  },
-  titles: { flex: 1 },
-}));
 
 export default CallBanner;

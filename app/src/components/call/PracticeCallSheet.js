@@ -1,20 +1,16 @@
-import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
+import { useDispatch } from 'react-redux';
+import { openDialer } from '../../store/callThunks';
 import ConfirmSheet from '../common/ConfirmSheet';
 
-const PracticeCallSheet = ({ onClose }) => {
-  const { number, dialNumber } = usePrimaryNumber();
-
-  const confirmCall = () => {
-    onClose();
-    dialNumber();
-  };
+const PracticeCallSheet = ({ number, onClose }) => {
+  const dispatch = useDispatch();
 
   return (
     <ConfirmSheet
       title="Make a real call?"
-      message={`You are practising, but ${number} is the real emergency number. Call only if someone needs help.`}
+      message={`You are practising, but ${number} is a real emergency number. Call only if someone needs help.`}
       confirmLabel={`Call ${number}`}
-      onConfirm={confirmCall}
+      onConfirm={() => dispatch(openDialer(number))}
       onCancel={onClose}
     />
   );

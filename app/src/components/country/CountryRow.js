@@ -1,13 +1,14 @@
 import { SERVICE_LABELS } from '../../config/countryLabels';
+import { SERVICES } from '../../config/countryModel';
 import RadioRow from '../common/RadioRow';
 import Flag from './Flag';
 
-const SERVICES = ['ambulance', 'police', 'fire'];
+const LISTED_SERVICES = [SERVICES.ambulance, SERVICES.police, SERVICES.fire];
 
 const describeNumbers = (country) => {
-  const knownServices = SERVICES.filter((service) => country[service] !== null);
+  const knownServices = LISTED_SERVICES.filter((service) => country[service] !== null);
   if (knownServices.length === 0) return 'No number known';
-  if (SERVICES.every((service) => country[service] === country.ambulance)) return `All services ${country.ambulance}`;
+  if (LISTED_SERVICES.every((service) => country[service] === country.ambulance)) return `All services ${country.ambulance}`;
   return knownServices.map((service) => `${SERVICE_LABELS[service]}\u00a0${country[service]}`).join(' · ');
 };
 

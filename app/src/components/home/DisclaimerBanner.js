@@ -11,10 +11,11 @@ import Touchable from '../common/Touchable';
 const DisclaimerBanner = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const { appVersion } = useServices().appInfo;
-  const isExpanded = useSelector(selectSettings).bannerCollapsedVersion !== appVersion;
+  const { appInfo } = useServices();
+  const { bannerCollapsedVersion } = useSelector(selectSettings);
+  const isExpanded = bannerCollapsedVersion !== appInfo.appVersion;
 
-  const toggleBanner = () => dispatch(updateSettings({ bannerCollapsedVersion: isExpanded ? appVersion : null }));
+  const toggleBanner = () => dispatch(updateSettings({ bannerCollapsedVersion: isExpanded ? appInfo.appVersion : null }));
 
   return (
     <Touchable aria-expanded={isExpanded} style={styles.banner} onPress={toggleBanner}>
@@ -31,7 +32,13 @@ const DisclaimerBanner = () => {
 };
 
 const useStyles = createStylesHook((colors) => ({
-  banner: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.button, backgroundColor: colors.warningSoft },
+  banner: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+    backgroundColor: colors.disclaimerBanner,
+  },
   text: { flex: 1, paddingTop: 1 },
 }));
 

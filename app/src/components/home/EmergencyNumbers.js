@@ -1,47 +1,53 @@
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SERVICE_LABELS } from '../../config/countryLabels';
+import { getPrimaryServiceLabel, SERVICE_LABELS } from '../../config/countryLabels';
+import { SERVICES } from '../../config/countryModel';
 import { getCardStyle, RADII, SPACING } from '../../config/theme';
-import { getSecondaryNumbers } from '../../domain/emergencyNumbers';
-import { useHasLargeText } from '../../hooks/useLayout';
-import { usePrimaryNumber } from '../../hooks/usePrimaryNumber';
+import { getPrimaryNumber, getSecondaryNumbers } from '../../domain/emergencyNumbers';
 import { createStylesHook } from '../../hooks/useTheme';
-import { callNumber } from '../../store/callThunks';
+import { callService } from '../../store/callThunks';
 import { selectResolvedCountry } from '../../store/countrySlice';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
-import IconTile from '../common/IconTile';
-import Notice from '../common/Notice';
 import Touchable from '../common/Touchable';
+
+const describeNumberCaveat = (country) => {
+  if (country?.ambulance === null) return `No ambulance number is known. Try ${getPrimaryNumber(country)}.`;
+  return country?.isUnconfirmed ? 'This number is unconfirmed.' : null;
+};
 
 const EmergencyNumbers = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const hasLargeText = useHasLargeText();
   const { country } = useSelector(selectResolvedCountry);
-  const { number: primaryNumber, serviceLabel: primaryLabel, dialNumber: dialPrimaryNumber } = usePrimaryNumber();
+  const primaryNumber = getPrimaryNumber(country);
+  const primaryLabel = getPrimaryServiceLabel(country);
+  const caveat = describeNumberCaveat(country);
 
   const renderSecondaryButton = ({ service, number }) => (
     <Touchable
       key={service}
       aria-label={`Call ${SERVICE_LABELS[service]} ${number}`}
       style={[styles.card, styles.secondaryCard]}
-      onPress={() => dispatch(callNumber(number))}
+      onPress={() => dispatch(callService(service))}
     >
-      <AppText variant="caption" weight="semiBold" color="textMuted">
-        {SERVICE_LABELS[service]}
-      </AppText>
-      <View style={styles.secondaryNumber}>
+      <View>
+        <AppText variant="caption" weight="semiBold" color="textMuted">
+          {SERVICE_LABELS[service]}
+        </AppText>
         <AppText variant="heading">{number}</AppText>
-        <Icon name="phone" size={18} color="primary" />
       </View>
+      <Icon name="phone" size={18} color="primary" />
     </Touchable>
   );
 
   return (
     <View style={styles.grid}>
-      <Touchable aria-label={`Call ${primaryLabel} ${primaryNumber}`} style={[styles.card, styles.primaryCard]} onPress={dialPrimaryNumber}>
-        {!hasLargeText && <IconTile name="ambulance" color="dangerText" backgroundColor="dangerSoft" />}
+      <Touchable
+        aria-label={`Call ${primaryLabel} ${primaryNumber}`}
+        style={[styles.card, styles.primaryCard]}
+        onPress={() => dispatch(callService(SERVICES.ambulance))}
+      >
         <View style={styles.primaryNumber}>
           <AppText variant="caption" weight="semiBold" color="textMuted">
             {primaryLabel}
@@ -57,8 +63,13 @@ const EmergencyNumbers = () => {
           </AppText>
         </View>
       </Touchable>
-      {country?.ambulance === null && (
-        <Notice tone="warning" message={`No ambulance number is known here. ${primaryNumber} is worth trying.`} style={styles.notice} />
+      {caveat && (
+        <View style={styles.caveat}>
+          <Icon name="info" size={16} color="textMuted" />
+          <AppText variant="caption" color="textMuted" style={styles.caveatText}>
+            {caveat}
+          </AppText>
+        </View>
       )}
       {getSecondaryNumbers(country).map(renderSecondaryButton)}
     </View>
@@ -67,7 +78,7 @@ const EmergencyNumbers = () => {
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  card: { ...getCardStyle(colors), paddingHorizontal: SPACING.md + 2, paddingVertical: SPACING.sm + 2 },
+  card: { ...getCardStyle(colors), paddingHorizontal: SPACING.md + 2, paddingVertical: SPACING.sm },
   primaryCard: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   primaryNumber: { flex: 1 },
   callPill: {
@@ -79,9 +90,16 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.primary,
   },
-  notice: { width: '100%' },
-  secondaryCard: { flexGrow: 1, minWidth: '30%' },
-  secondaryNumber: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
+  caveat: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  caveatText: { flex: 1 },
+  secondaryCard: {
+    flexGrow: 1,
+    minWidth: '30%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
 }));
 
 export default EmergencyNumbers;

@@ -1,14 +1,11 @@
-import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
-import { useIsCompact } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
-import HeartMark from '../common/HeartMark';
 import Touchable from '../common/Touchable';
+import StartMark from './StartMark';
 
 const StartButton = ({ onPress }) => {
   const styles = useStyles();
-  const isCompact = useIsCompact();
 
   return (
     <Touchable
@@ -17,15 +14,7 @@ const StartButton = ({ onPress }) => {
       style={styles.button}
       onPress={onPress}
     >
-      {isCompact ? (
-        <HeartMark size={44} />
-      ) : (
-        <View style={[styles.halo, styles.outerHalo]}>
-          <View style={styles.halo}>
-            <HeartMark size={80} />
-          </View>
-        </View>
-      )}
+      <StartMark />
       <AppText variant="display" color="onDanger" isCentered>
         Start CPR
       </AppText>
@@ -41,12 +30,12 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xl,
     borderRadius: RADII.sheet,
     backgroundColor: colors.danger,
   },
-  halo: { padding: SPACING.lg, borderRadius: RADII.pill, backgroundColor: colors.highlight },
-  outerHalo: { marginBottom: SPACING.sm },
 }));
 
 export default StartButton;

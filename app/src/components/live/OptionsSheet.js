@@ -7,8 +7,11 @@ import { SPACING } from '../../config/theme';
 import { isInputModeAllowed } from '../../domain/session/input';
 import { getVentilationMode } from '../../domain/session/protocol';
 import { useSessionValue } from '../../hooks/useSessionValue';
+import { createStylesHook } from '../../hooks/useTheme';
+import { showCallScript } from '../../store/callThunks';
 import { liveActions } from '../../store/live/liveSlice';
 import Button from '../common/Button';
+import ListRow from '../common/ListRow';
 import Notice from '../common/Notice';
 import SegmentedControl from '../common/SegmentedControl';
 import Sheet from '../common/Sheet';
@@ -25,6 +28,7 @@ const getOptions = (session) => {
 };
 
 const OptionsSheet = ({ onClose }) => {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const { ageGroup, rescuers, ventilationMode, inputMode, viewMode, isVoiceOn, isBeatOn } = useSessionValue(getOptions);
   const [requestedInputMode, setRequestedInputMode] = useState(inputMode);
@@ -40,6 +44,11 @@ const OptionsSheet = ({ onClose }) => {
   const setInputMode = (value) => {
     setRequestedInputMode(value);
     dispatch(liveActions.setInputMode(value));
+  };
+
+  const replaceWithCallSheet = () => {
+    onClose();
+    dispatch(showCallScript());
   };
 
   return (
@@ -63,10 +72,17 @@ const OptionsSheet = ({ onClose }) => {
           isOn={isVoiceOn}
           onChange={setVoiceOn}
         />
+        <View style={styles.divider} />
         <SwitchRow icon="music" title="Beat" isOn={isBeatOn} onChange={setBeatOn} />
+        <View style={styles.divider} />
+        <ListRow icon="phone" title="What to say on the call" onPress={replaceWithCallSheet} />
       </View>
     </Sheet>
   );
 };
+
+const useStyles = createStylesHook((colors) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));
 
 export default OptionsSheet;

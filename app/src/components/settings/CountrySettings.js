@@ -1,28 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
-import { selectLocationPermission, selectResolvedCountry } from '../../store/countrySlice';
-import { enableLocation } from '../../store/countryThunks';
+import { useSelector } from 'react-redux';
+import { COUNTRY_SOURCES, LOCATION_STATUSES } from '../../config/countryModel';
+import { selectLocationStatus, selectResolvedCountry } from '../../store/countrySlice';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
+import LocationRow from '../country/LocationRow';
 
 const CountrySettings = () => {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { country, source } = useSelector(selectResolvedCountry);
-  const permission = useSelector(selectLocationPermission);
-  const countryText = source === 'override' ? country.name : `Automatic (${country?.name ?? 'unknown'})`;
+  const locationStatus = useSelector(selectLocationStatus);
+  const countryText = source === COUNTRY_SOURCES.override ? country.name : `Automatic (${country?.name ?? 'unknown'})`;
 
   return (
     <RowGroup title="Emergency numbers">
       <ListRow icon="globe" title="Country" value={countryText} onPress={() => navigation.navigate('Country')} />
-      {permission !== 'granted' && (
-        <ListRow
-          icon="map-pin"
-          title="Use my location"
-          subtitle={permission === 'blocked' ? 'Allow it in your phone’s settings' : 'Finds the right number when you travel'}
-          onPress={() => dispatch(enableLocation())}
-        />
-      )}
+      {locationStatus !== LOCATION_STATUSES.located && <LocationRow status={locationStatus} />}
     </RowGroup>
   );
 };
