@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { NativeModules } from 'react-native';
 import { installFakeClock } from './clock';
 
@@ -13,5 +14,17 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The preset's mock finishes every native animation after 16 ms, which would restart the beat animation 60 times a second.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
+
+let consoleErrors;
+
+// React reports a defect such as a duplicate key only through console.error. A test that expects one replaces this implementation.
+beforeEach(() => {
+  consoleErrors = [];
+  jest.spyOn(console, 'error').mockImplementation((...messageParts) => consoleErrors.push(format(...messageParts)));
+});
+
+afterEach(() => {
+  if (consoleErrors.length > 0) throw new Error(`Unexpected console.error: ${consoleErrors.join('\n')}`);
+});
 
 installFakeClock();
