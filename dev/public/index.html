@@ -19,6 +19,11 @@
         scrollbar-width: none;
       }
 
+      /* Gesture Handler disables the browser's scrolling on its views. On a phone, a drag on a sheet's control scrolls the sheet. */
+      [role='dialog'] * {
+        touch-action: pan-y !important;
+      }
+
       /* A phone's text input has no intrinsic width and no focus ring. */
       input,
       textarea {

@@ -18,6 +18,12 @@ export const useContentWidth = () => {
   return Math.min(width, SIZES.maxContentWidth) - 2 * SPACING.lg;
 };
 
+/** Returns the space between a sheet's content and the bottom of the window. */
+export const useSheetBottomPadding = () => {
+  const insets = useSafeAreaInsets();
+  return Math.max(insets.bottom, SPACING.lg);
+};
+
 /** Returns true if the system's text size is too large for text to sit side by side. */
 export const useHasLargeText = () => {
   const fontScale = useFontScale();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,13 +7,16 @@ import CallSheetHost from '../components/call/CallSheetHost';
 import Toast from '../components/common/Toast';
 import { FontScaleContext, useSystemFontScale } from '../hooks/useFontScale';
 import { useLaunch } from '../hooks/useLaunch';
+import { PressFilterContext } from '../hooks/usePressFilter';
 import { useServices } from '../hooks/useServices';
 import { ColorSchemeContext } from '../hooks/useTheme';
+import { createPressFilter } from '../services/pressFilter';
 import RenderErrorScreen from './RenderErrorScreen';
 import RootNavigator from './RootNavigator';
 
 const AppShell = () => {
-  const { diagnostics } = useServices();
+  const { clock, diagnostics } = useServices();
+  const [pressFilter] = useState(() => createPressFilter({ clock }));
   const colorScheme = useColorScheme();
   const fontScale = useSystemFontScale();
   const isReady = useLaunch();
@@ -25,11 +29,13 @@ const AppShell = () => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorSchemeContext value={colorScheme}>
           <FontScaleContext value={fontScale}>
-            <CallSheetHost>
-              <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
-                <RootNavigator />
-              </ErrorBoundary>
-            </CallSheetHost>
+            <PressFilterContext value={pressFilter}>
+              <CallSheetHost>
+                <ErrorBoundary FallbackComponent={RenderErrorScreen} onError={(error) => diagnostics.reportError('render_failed', error)}>
+                  <RootNavigator />
+                </ErrorBoundary>
+              </CallSheetHost>
+            </PressFilterContext>
             <Toast />
           </FontScaleContext>
         </ColorSchemeContext>

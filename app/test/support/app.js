@@ -37,6 +37,7 @@ export const relaunchApp = (phone, { delayMs = 0, ...options } = {}) => {
   return renderApp(restartedPhone);
 };
 
+/** Activates a control as a screen reader does. The event has no position, so the press filter does not apply and no time has to pass. */
 const pressControl = (role, name) => runAndSettle(() => void fireEvent.press(screen.getByRole(role, { name })));
 
 export const pressButton = (name) => pressControl('button', name);

@@ -23,6 +23,9 @@ const VARIANTS = {
 
 const LABEL_VARIANTS = { large: 'heading', regular: 'button', pill: 'label', inline: 'label' };
 
+// A double touch on a button such as Next acts once. Steppers and switches are not Buttons, so they repeat at any speed.
+const MIN_REPEAT_INTERVAL_MS = 300;
+
 /** `size` is a key of LABEL_VARIANTS. */
 const Button = ({
   label,
@@ -43,6 +46,7 @@ const Button = ({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      minRepeatIntervalMs={MIN_REPEAT_INTERVAL_MS}
       style={[styles.button, styles[size], { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
       {...props}
     >

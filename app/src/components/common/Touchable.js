@@ -1,9 +1,10 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, SIZES } from '../../config/theme';
+import PressArea from './PressArea';
 
-/** The base of every control: a minimum touch target and a pressed state. */
+/** The base of every visible control: a PressArea with a minimum size and a pressed state. */
 const Touchable = ({ role = 'button', style, ...props }) => (
-  <Pressable role={role} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} {...props} />
+  <PressArea role={role} style={[styles.target, style]} pressedStyle={styles.pressed} {...props} />
 );
 
 const styles = StyleSheet.create({

@@ -1,29 +1,35 @@
 import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
 import { INPUT_MODES } from '../../config/sessionModel';
 import { isNewPress } from '../../domain/padContact';
+import { usePressFilter } from '../../hooks/usePressFilter';
 import { useServices } from '../../hooks/useServices';
 import { useSessionValue } from '../../hooks/useSessionValue';
+import { PAD_CONTROL_ID } from '../../services/pressFilter';
 import { liveActions } from '../../store/live/liveSlice';
+import { createTapGesture } from '../common/tapGesture';
 
-// A tap gesture stops reporting touches when it fails, which by default is after 500 ms or on leaving the view.
-const MAX_PRESS_DURATION_MS = 3600000;
+// The gesture only observes. If it activated, it would cancel React Native's own touches on the rest of the screen.
+const UNREACHABLE_TAP_COUNT = 1000000;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-const createPadGesture = ({ clock, onPress }) => {
+const createPadGesture = ({ clock, pressFilter, onPress }) => {
   let previousContactMs = -Infinity;
-  return Gesture.Tap()
+  return createTapGesture()
     .withTestId('compression-pad')
-    .runOnJS(true)
-    .maxDuration(MAX_PRESS_DURATION_MS)
+    .numberOfTaps(UNREACHABLE_TAP_COUNT)
     .shouldCancelWhenOutside(false)
     .onTouchesDown(({ numberOfTouches, changedTouches }) => {
       const contactMs = clock.getMonotonicMs();
       const contact = { isOverlapping: numberOfTouches > changedTouches.length, sincePreviousContactMs: contactMs - previousContactMs };
       previousContactMs = contactMs;
-      if (isNewPress(contact)) onPress();
+      if (!isNewPress(contact)) return;
+
+      const [{ absoluteX, absoluteY }] = changedTouches;
+      const press = { controlId: PAD_CONTROL_ID, x: absoluteX, y: absoluteY, touchDownMs: contactMs };
+      if (pressFilter.acceptPress(press)) onPress();
     });
 };
 
@@ -31,10 +37,11 @@ const createPadGesture = ({ clock, onPress }) => {
 const TapArea = ({ style, children }) => {
   const dispatch = useDispatch();
   const { clock } = useServices();
+  const pressFilter = usePressFilter();
   const isTapMode = useSessionValue((session) => session.inputMode === INPUT_MODES.tap);
 
   const recordTap = useCallback(() => dispatch(liveActions.recordTap()), [dispatch]);
-  const gesture = useMemo(() => createPadGesture({ clock, onPress: recordTap }), [clock, recordTap]);
+  const gesture = useMemo(() => createPadGesture({ clock, pressFilter, onPress: recordTap }), [clock, pressFilter, recordTap]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -47,6 +54,7 @@ const TapArea = ({ style, children }) => {
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         style={style}
         onAccessibilityAction={recordTap}
+        onAccessibilityTap={recordTap}
       >
         {children}
       </View>
