@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useLayout';
 import { useColors } from '../../hooks/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -39,6 +40,8 @@ const Button = ({
   ...props
 }) => {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
+  const sizeStyle = [styles[size], hasLargeText && styles.largeText];
   const { background, foreground } = VARIANTS[variant];
 
   return (
@@ -47,7 +50,7 @@ const Button = ({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       minRepeatIntervalMs={MIN_REPEAT_INTERVAL_MS}
-      style={[styles.button, styles[size], { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
+      style={[styles.button, sizeStyle, { backgroundColor: colors[background] }, isDisabled && styles.disabled, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
   large: { minHeight: 2 * SIZES.button, borderRadius: RADII.button },
   pill: { paddingHorizontal: SPACING.md + 2, borderRadius: RADII.pill },
   inline: { paddingHorizontal: SPACING.xs },
+  largeText: { paddingVertical: SPACING.sm },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 });

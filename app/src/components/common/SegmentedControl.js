@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useLayout';
 import { createStylesHook } from '../../hooks/useTheme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -12,6 +13,7 @@ const getOptionColor = (option, isSelected) => {
 /** An option with `isUnavailable` is dimmed but still calls `onChange`, so that the caller can give the reason. */
 const SegmentedControl = ({ label, options, value, onChange }) => {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   const renderOption = (option) => {
     const isSelected = option.value === value;
@@ -22,7 +24,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
         role="radio"
         aria-checked={isSelected}
         aria-label={option.isUnavailable ? `${option.label}, unavailable` : option.label}
-        style={[styles.option, isSelected && styles.selectedOption]}
+        style={[styles.option, hasLargeText ? styles.contentWidth : styles.equalWidth, isSelected && styles.selectedOption]}
         onPress={() => onChange(option.value)}
       >
         <AppText variant="secondary" weight="semiBold" color={color} isCentered style={styles.label}>
@@ -33,7 +35,7 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
   };
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, hasLargeText && styles.wrappingTrack]}>
       {options.map(renderOption)}
     </View>
   );
@@ -41,14 +43,16 @@ const SegmentedControl = ({ label, options, value, onChange }) => {
 
 const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: RADII.button, backgroundColor: colors.surfaceMuted },
+  wrappingTrack: { flexWrap: 'wrap' },
   option: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.button - 3,
   },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
   selectedOption: { backgroundColor: colors.surfaceSelected, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

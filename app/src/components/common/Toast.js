@@ -7,6 +7,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook } from '../../hooks/useTheme';
 import { selectIsSessionInProgress } from '../../store/live/liveSlice';
 import { hideToast, selectToast } from '../../store/toastSlice';
+import FontScaleLimit from './FontScaleLimit';
 import Notice from './Notice';
 
 const TOAST_DURATION_MS = 8000;
@@ -32,7 +33,9 @@ const Toast = () => {
   if (toast === null) return null;
   return (
     <View style={[styles.container, { top: insets.top + topOffset }]}>
-      <Notice tone={toast.tone} message={toast.message} hasBorder style={styles.notice} />
+      <FontScaleLimit>
+        <Notice tone={toast.tone} message={toast.message} hasBorder style={styles.notice} />
+      </FontScaleLimit>
     </View>
   );
 };
