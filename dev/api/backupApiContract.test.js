@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, it } from 'node:test';
+import { sendAsReactNative } from './reactNativeAdapter.js';
 import { createTemporaryDatabase, startDevApi } from './startDevApi.js';
 
 const { createBackupApi } = await import('../../app/src/api/backupApi.js');
@@ -21,7 +22,7 @@ const startRealApi = async () => {
   const database = await createTemporaryDatabase();
   const server = await startDevApi({ databaseUrl: database.url, onSignInCode: ({ email, code }) => codes.set(email, code) });
   return {
-    api: createBackupApi({ baseUrl: server.url }),
+    api: createBackupApi({ baseUrl: server.url, adapter: sendAsReactNative }),
     getCode: (email) => codes.get(email),
     stop: () => server.stop().then(database.drop),
   };

@@ -5,14 +5,21 @@ import { deserializePage, deserializeSession, deserializeUploadResult, serialize
 const REQUEST_TIMEOUT_MS = 10000;
 const API_HEADER_NAME = 'steady-cpr-api';
 
+// With this header, React Native gzips a string body natively. Android drops the header from a binary body, so no library can do it.
+const GZIP_HEADERS = { 'Content-Encoding': 'gzip' };
+
 const createApiError = ({ status, data, headers }) =>
   new ApiError({ status, code: data?.error?.code, field: data?.error?.field, retryAfterSec: Number(headers['retry-after']) || null });
 
 export const isApiUrlAllowed = (url, { isDevelopment }) => Boolean(url) && (isDevelopment || url.startsWith('https://'));
 
-/** Returns the client of the backup API at `baseUrl`. Every method rejects with an ApiError. A session is `{ record, events }`. */
-export const createBackupApi = ({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) => {
+/**
+ * Returns the client of the backup API at `baseUrl`. Every method rejects with an ApiError. A session is `{ record, events }`.
+ * `adapter` is axios's transport, by default React Native's XMLHttpRequest.
+ */
+export const createBackupApi = ({ baseUrl, adapter, timeoutMs = REQUEST_TIMEOUT_MS }) => {
   const client = createAxios({
+    adapter,
     baseURL: baseUrl,
     timeout: timeoutMs,
     responseType: 'json',
@@ -51,7 +58,7 @@ export const createBackupApi = ({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) => 
 
     async putSession(token, session) {
       const url = `/sessions/${session.record.id}`;
-      const result = await sendRequest({ method: 'put', url, data: serializeSession(session), token });
+      const result = await sendRequest({ method: 'put', url, headers: GZIP_HEADERS, data: serializeSession(session), token });
       return deserializeUploadResult(result);
     },
 

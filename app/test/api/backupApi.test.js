@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createBackupApi, isApiUrlAllowed } from '../../src/api/backupApi';
+import { buildSavedSession } from '../support/savedSession';
 
 const API_HEADERS = { 'Steady-CPR-API': '1' };
 
@@ -11,6 +12,15 @@ it.each([
   [undefined, true, false],
 ])('for the address %s with isDevelopment %s, allows backup: %s', (url, isDevelopment, expected) => {
   expect(isApiUrlAllowed(url, { isDevelopment })).toBe(expected);
+});
+
+it('hands an upload to React Native as a string with the gzip header, the only form that Android compresses', async () => {
+  const adapter = jest.fn(async () => ({ status: 200, headers: { 'steady-cpr-api': '1' }, data: '{"applied":true}' }));
+
+  await createBackupApi({ baseUrl: 'https://api.example.com', adapter }).putSession('token', buildSavedSession());
+
+  const [{ data, headers }] = adapter.mock.lastCall;
+  expect([typeof data, headers['Content-Encoding'], headers['Content-Type']]).toEqual(['string', 'gzip', 'application/json']);
 });
 
 describe('a failed request', () => {
