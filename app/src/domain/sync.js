@@ -21,9 +21,12 @@ export const getSyncStatus = (record) => {
 
 export const isSynced = (record) => record.syncState === SYNC_STATES.synced;
 
-/** A signed-out phone cannot know that the account of a synced record still exists. */
-export const getDisplayedSyncStatus = (record, { isSignedIn }) =>
-  isSynced(record) && !isSignedIn ? SYNC_STATUSES.signedOut : getSyncStatus(record);
+/** Like `getSyncStatus`, but a record is not shown as synced if the phone cannot know that its account still exists. */
+export const getDisplayedSyncStatus = (record, account) => {
+  if (!isSynced(record)) return getSyncStatus(record);
+  if (!account.signedIn) return SYNC_STATUSES.signedOut;
+  return account.isDeletionUnconfirmed ? SYNC_STATUSES.pending : SYNC_STATUSES.synced;
+};
 
 /** Returns the records to upload for `owner`. The fewest failures come first, so that one failing record blocks no other. */
 export const listUploadQueue = (records, owner) =>

@@ -112,6 +112,12 @@ describe.each([
     expect(screen.getByText('Deletion not confirmed')).toBeOnTheScreen();
   });
 
+  it('does not show the session as synced', async () => {
+    await openHistory();
+
+    expect(screen.getByLabelText('Pending')).toBeOnTheScreen();
+  });
+
   it('tells the outcome once the server answers', async () => {
     backupApi.failure = null;
 

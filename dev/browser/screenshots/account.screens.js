@@ -69,7 +69,7 @@ test.describe('signed in', () => {
     const states = [
       { name: 'offline', handleRoute: abortRequest, expectedText: 'Waiting for a connection' },
       { name: 'failed', handleRoute: respondWithError(503), expectedText: 'Backup failed' },
-      { name: 'expired', handleRoute: respondWithError(401), expectedText: /signed out/ },
+      { name: 'expired', handleRoute: respondWithError(401), expectedText: /were signed out/ },
     ];
     for (const state of states) await captureApiState(app, { ...state, buttonName: 'Back up now' });
     await openHistory(app);

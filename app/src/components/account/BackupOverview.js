@@ -30,7 +30,7 @@ const BackupOverview = () => {
   const isDeletionUnconfirmed = account.isDeletionUnconfirmed && !isDeletingCloudData;
   const { advice, ...headline } = getBackupHeadline({ status, counts, hiddenCount, isDeletionUnconfirmed, isRestoreIncomplete });
   const isTotalUnknown = isRestoreIncomplete && counts.missingCount === 0 && !isRunning;
-  const progressText = isTotalUnknown ? 'Not known yet' : `${counts.syncedCount} of ${counts.totalCount}`;
+  const progressText = isTotalUnknown || isDeletionUnconfirmed ? 'Not known yet' : `${counts.syncedCount} of ${counts.totalCount}`;
 
   return (
     <>

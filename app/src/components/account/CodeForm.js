@@ -45,7 +45,7 @@ const CodeForm = ({ email }) => {
       <StatusPanel
         icon="mail"
         title="Enter your code"
-        message={`Look for an email to ${email} with ${CODE_LENGTH} digits. A code works for 10 minutes.`}
+        message={`Check ${email} for an email with ${CODE_LENGTH} digits. A code works for 10 minutes.`}
       />
       <Controller control={control} name="code" rules={CODE_RULES} render={renderField} />
       <Button label="Sign in" isBusy={formState.isSubmitting} onPress={submitForm} />

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { SYNC_STATUSES } from '../../config/syncModel';
 import { SPACING } from '../../config/theme';
 import { getDisplayedSyncStatus } from '../../domain/sync';
-import { selectIsSignedIn } from '../../store/backup/accountSlice';
+import { selectAccount } from '../../store/backup/accountSlice';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
@@ -19,8 +19,8 @@ const UNSAVED_NOTE_LABEL = 'Check note';
 
 /** The sync icon of `record`. Words appear beside it only if the user has to act. */
 const SyncLabel = ({ record }) => {
-  const isSignedIn = useSelector(selectIsSignedIn);
-  const syncStatus = getDisplayedSyncStatus(record, { isSignedIn });
+  const account = useSelector(selectAccount);
+  const syncStatus = getDisplayedSyncStatus(record, account);
   const { label, icon, color } = STYLES_BY_STATUS[syncStatus];
   const isRejected = syncStatus === SYNC_STATUSES.rejected;
   const showsNoteHint = !isRejected && record.unsavedNotes.length > 0;
