@@ -37,6 +37,8 @@ const findTextMatches = (entries, query) => TEXT_MATCHERS.flatMap((isMatch) => e
 
 /** Returns true if each word of `query` starts a different word of `term`, in any order: "S. Korea" or "Korea, South". */
 const isAbbreviation = (query, term) => {
+  if (query.words.length > term.words.length) return false;
+
   const unusedWords = [...term.words];
   const longestFirst = [...query.words].sort((first, second) => second.length - first.length);
   for (const queryWord of longestFirst) {

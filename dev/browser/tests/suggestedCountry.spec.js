@@ -54,3 +54,15 @@ for (const { viewport, insets, countryOverride, timeZone, suggestedNumber, name,
     expect(await measureButtons(callButtons)).toEqual(expectedBoxes);
   });
 }
+
+test.describe('on a screen too small for every number', () => {
+  test.use({ viewport: { width: 320, height: 568 }, timezoneId: 'Africa/Kinshasa' });
+
+  test('the notice leaves Start CPR and the ambulance in view', async ({ app }) => {
+    await app.launch({ settings: { countryOverride: 'ZM' } });
+    await app.getControl('Call 112').waitFor();
+
+    await expect(app.getControl('Start CPR')).toBeInViewport({ ratio: 1 });
+    await expect(app.getControl('Call Ambulance 992')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -6,7 +6,11 @@ import { useCallSheetCleanup } from '../../hooks/useCallSheetCleanup';
 import { useIsCompact } from '../../hooks/useLayout';
 import { callService } from '../../store/callThunks';
 import { selectResolvedCountry } from '../../store/countrySlice';
+import FontScaleLimit from '../common/FontScaleLimit';
 import CallCard from './CallCard';
+
+// A larger banner pushes the age groups off a small screen.
+const MAX_FONT_SCALE = 1.5;
 
 /** The call button of Setup. If `isPractice`, it asks before dialling. */
 const CallBanner = ({ isPractice }) => {
@@ -20,11 +24,13 @@ const CallBanner = ({ isPractice }) => {
   useCallSheetCleanup();
 
   return (
-    <CallCard
-      title="Call emergency now"
-      subtitle={isPractice ? `A real emergency? ${numberText}` : `${numberText} · ${advice}`}
-      onPress={() => dispatch(callService(SERVICES.ambulance, { isPractice }))}
-    />
+    <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+      <CallCard
+        title="Call emergency now"
+        subtitle={isPractice ? `A real emergency? ${numberText}` : `${numberText} · ${advice}`}
+        onPress={() => dispatch(callService(SERVICES.ambulance, { isPractice }))}
+      />
+    </FontScaleLimit>
   );
 };
 
