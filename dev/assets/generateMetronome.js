@@ -1,8 +1,9 @@
 import { writeFileSync } from 'node:fs';
 import wavefile from 'wavefile';
+import { requireAppModule } from '../requireAppModule.js';
 import { TRACK_PATH } from './metronomeTrack.js';
 
-const { BEATS_PER_MINUTE } = await import('../../app/src/domain/beat.js');
+const { BEATS_PER_MINUTE } = requireAppModule('domain/beat.js');
 
 // 33 beats at 110 per minute last exactly 18 s, so the loop is a whole number of samples and does not drift.
 const BEAT_COUNT = 33;

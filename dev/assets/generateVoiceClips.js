@@ -2,9 +2,10 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { requireAppModule } from '../requireAppModule.js';
 import { getClipPath, hashTranscript, MANIFEST_PATH, readManifest, VOICE_DIRECTORY } from './voiceClips.js';
 
-const { VOICE_LINES } = await import('../../app/src/config/voiceLines.js');
+const { VOICE_LINES } = requireAppModule('config/voiceLines.js');
 
 /** Applied in order to text that festival mispronounces. */
 const RESPELLINGS = [

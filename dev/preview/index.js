@@ -4,6 +4,7 @@ import { createBackupApi } from '../../app/src/api/backupApi';
 import { createServices } from '../../app/src/services';
 import { createDevice } from '../../app/src/services/device';
 import { createAppStore } from '../../app/src/store';
+import { sendAsReactNative } from '../api/reactNativeAdapter';
 import { accelerometer } from './standIns/accelerometer';
 import { backButton } from './standIns/backButton';
 import { linking, shareSheet } from './standIns/systemApps';
@@ -20,7 +21,7 @@ const appInfo = { ...device.appInfo, platform: 'android' };
 
 const services = createServices({
   device: { ...device, accelerometer, appInfo, backButton, linking, shareSheet, textSize, tokenStore },
-  backupApi: createBackupApi({ baseUrl }),
+  backupApi: createBackupApi({ baseUrl, adapter: sendAsReactNative }),
 });
 const store = createAppStore(services);
 

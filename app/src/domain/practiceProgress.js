@@ -1,11 +1,7 @@
+import { hasComparableRate } from './recordCounts';
+
 const MIN_RECORD_COUNT = 2;
 const MAX_RECORD_COUNT = 10;
-
-/** The length of the shortest cycle. Without this limit, three well-timed taps would be a best result of 100%. */
-const MIN_COMPRESSION_COUNT = 15;
-
-const isComparable = (record) =>
-  record.inTargetPct !== null && record.totalCompressions - record.estimatedCompressions >= MIN_COMPRESSION_COUNT;
 
 /**
  * Returns the data of the progress chart for `practices`, which are sorted newest first, or null if there is nothing to compare.
@@ -13,7 +9,7 @@ const isComparable = (record) =>
  * `isPersonalBest` is true if no earlier practice, in the chart or not, was better than the last of `records`.
  */
 export const getPracticeProgress = (practices) => {
-  const comparableRecords = practices.filter(isComparable);
+  const comparableRecords = practices.filter(hasComparableRate);
   if (comparableRecords.length < MIN_RECORD_COUNT) return null;
 
   const [lastRecord] = comparableRecords;

@@ -12,6 +12,7 @@ import { SHEET_NAMES } from '../components/live/sheetNames';
 import LogSheet from '../components/log/LogSheet';
 import ProView from '../components/pro/ProView';
 import RhythmCheckView from '../components/pro/RhythmCheckView';
+import { LIVE_MAX_FONT_SCALE, LIVE_SHEET_TIMEOUT_MS } from '../config/liveScreen';
 import { PHASES } from '../config/sessionModel';
 import { isInAnalysis } from '../domain/session/aedGuide';
 import { PROMPT_IDS } from '../domain/session/prompts';
@@ -21,12 +22,6 @@ import { useKeepAwake } from '../hooks/useKeepAwake';
 import { useIsPromptActive, useSessionValue } from '../hooks/useSessionValue';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { liveActions } from '../store/live/liveSlice';
-
-// The screen never scrolls, so its text can grow only this much.
-const MAX_FONT_SCALE = 1.1;
-
-// A sheet that a stray touch opened must not hide the guidance from someone with no free hand.
-const SHEET_TIMEOUT_MS = 20000;
 
 const SHEETS = { [SHEET_NAMES.end]: EndSheet, [SHEET_NAMES.log]: LogSheet, [SHEET_NAMES.options]: OptionsSheet };
 
@@ -54,14 +49,14 @@ const LiveSessionScreen = () => {
 
   const OpenSheet = SHEETS[sheetName];
   const overlay = OpenSheet && (
-    <IdleTimeout timeoutMs={SHEET_TIMEOUT_MS} onTimeout={closeSheet}>
+    <IdleTimeout timeoutMs={LIVE_SHEET_TIMEOUT_MS} onTimeout={closeSheet}>
       <OpenSheet onClose={closeSheet} />
     </IdleTimeout>
   );
 
   return (
     <ColorSchemeContext value="dark">
-      <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+      <FontScaleLimit maxScale={LIVE_MAX_FONT_SCALE}>
         <ScreenFrame backgroundColor={isAlarmOn ? 'danger' : backgroundColor} overlay={overlay}>
           <PhaseView onOpenSheet={openSheet} />
         </ScreenFrame>

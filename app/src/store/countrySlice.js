@@ -16,7 +16,8 @@ const countrySlice = createSlice({
       if (state.pendingRequestId === requestId) state.pendingRequestId = null;
     },
   },
-  extraReducers: (builder) => builder.addCase(hydrateStore, (state, { payload }) => ({ ...state, regionCode: payload.regionCode })),
+  extraReducers: (builder) =>
+    builder.addCase(hydrateStore, (state, { payload }) => ({ ...state, regionCode: payload.regionCode, timeZone: payload.timeZone })),
 });
 
 export const countryReducer = countrySlice.reducer;

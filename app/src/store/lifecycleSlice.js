@@ -5,7 +5,7 @@ const lifecycleSlice = createSlice({
   // The two read flags describe the read of the settings and the account at launch.
   initialState: { isHydrated: false, hasReadFailed: false, hasReadTimedOut: false, isLaunchComplete: false, isForeground: true },
   reducers: {
-    /** The payload is `{ settings, account, regionCode }`, and each slice takes its own part. A late or repeated read dispatches it again. */
+    /** The payload is `{ settings, account, regionCode, timeZone }`, and each slice takes its own part. A late or repeated read dispatches it again. */
     hydrateStore(state) {
       state.isHydrated = true;
     },

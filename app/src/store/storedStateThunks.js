@@ -38,7 +38,7 @@ const applyStoredState =
     const settings = mergeSettings(storedSettings, selectSettingsChanges(getState()));
     // After a timeout, the disclaimer waits for the next launch, so that it neither delays nor interrupts CPR.
     if (selectHasReadTimedOut(getState())) settings.isDisclaimerAcknowledged = true;
-    dispatch(hydrateStore({ settings, account, regionCode: locale.getRegionCode() }));
+    dispatch(hydrateStore({ settings, account, regionCode: locale.getRegionCode(), timeZone: locale.getTimeZone() }));
   };
 
 const readStoredState =

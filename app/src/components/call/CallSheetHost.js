@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { LIVE_MAX_FONT_SCALE, LIVE_SHEET_TIMEOUT_MS } from '../../config/liveScreen';
 import { isInAnalysis } from '../../domain/session/aedGuide';
 import { ColorSchemeContext } from '../../hooks/useTheme';
 import { CALL_SHEETS, closeCallSheet, selectCallSheet } from '../../store/callSlice';
@@ -9,9 +10,6 @@ import FontScaleLimit from '../common/FontScaleLimit';
 import IdleTimeout from '../common/IdleTimeout';
 import CallSheet from './CallSheet';
 import PracticeCallSheet from './PracticeCallSheet';
-
-const LIVE_MAX_FONT_SCALE = 1.1;
-const LIVE_SHEET_TIMEOUT_MS = 20000;
 
 const SHEETS = { [CALL_SHEETS.call]: CallSheet, [CALL_SHEETS.practiceConfirmation]: PracticeCallSheet };
 

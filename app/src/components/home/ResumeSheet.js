@@ -7,7 +7,7 @@ import { getWallClockOffsetMs, isStale } from '../../domain/session/interruption
 import { createSessionReport } from '../../domain/session/report';
 import { formatDuration, formatEstimate, formatInteger, pluralize } from '../../helpers/format';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useServices } from '../../hooks/useServices';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { createStylesHook } from '../../hooks/useTheme';
 import { endInterruptedSession, resumeInterruptedSession, saveInterruptedSession } from '../../store/live/recoveryThunks';
 import CallButton from '../call/CallButton';
@@ -22,7 +22,7 @@ const ResumeSheet = ({ session }) => {
   const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { dateFormatter } = useServices();
+  const dateFormatter = useDateFormatter();
   const nowMs = useCurrentTime();
   const isNewCprLikely = session.isPractice || isStale(session, getWallClockOffsetMs(session, nowMs));
   const { record } = createSessionReport(session);

@@ -1,28 +1,32 @@
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { describeCirculation } from '../../config/review/entries';
 import { EVENT_TYPES } from '../../config/sessionModel';
 import { getCardStyle, RADII, SIZES, SPACING } from '../../config/theme';
 import { PROMPT_IDS } from '../../domain/session/prompts';
-import { useServices } from '../../hooks/useServices';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useIsPromptActive, useSessionValue } from '../../hooks/useSessionValue';
 import { createStylesHook } from '../../hooks/useTheme';
 import { liveActions } from '../../store/live/liveSlice';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 
-const DECISION_LABELS = { [EVENT_TYPES.noShock]: 'No shock', [EVENT_TYPES.rosc]: 'Pulse back' };
+const describeDecision = (decision, shockCount) => {
+  if (decision.type === EVENT_TYPES.rosc) return describeCirculation(decision);
+  return decision.type === EVENT_TYPES.shock ? `Shock ${shockCount}` : 'No shock';
+};
 
 const describeLastDecision = ({ decisions, startedAt, totals }) => {
   const decision = decisions.at(-1);
   if (!decision) return { timeMs: Date.parse(startedAt), label: 'CPR started' };
-  return { decision, timeMs: Date.parse(startedAt) + decision.at, label: DECISION_LABELS[decision.type] ?? `Shock ${totals.shockCount}` };
+  return { decision, timeMs: Date.parse(startedAt) + decision.at, label: describeDecision(decision, totals.shockCount) };
 };
 
 /** The row is always there, so that the first decision does not move the pad. */
 const LastDecision = () => {
   const styles = useStyles();
   const dispatch = useDispatch();
-  const { dateFormatter } = useServices();
+  const dateFormatter = useDateFormatter();
   const { decision, timeMs, label } = useSessionValue(describeLastDecision);
   const isOutcomeMissing = useIsPromptActive(PROMPT_IDS.analysisTimeout);
 
@@ -32,14 +36,7 @@ const LastDecision = () => {
         <AppText variant="secondary" weight="semiBold" color="warning" style={styles.label}>
           No outcome
         </AppText>
-        <Button
-          key="log"
-          label="Log a shock"
-          icon="zap"
-          variant="link"
-          size="inline"
-          onPress={() => dispatch(liveActions.recordMissedShock())}
-        />
+        <Button label="Log a shock" icon="zap" variant="link" size="inline" onPress={() => dispatch(liveActions.recordMissedShock())} />
       </View>
     );
   }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { EVENT_TYPES } from '../../config/sessionModel';
 import { SPACING } from '../../config/theme';
 import { formatCount, formatOffset } from '../../helpers/format';
-import { useServices } from '../../hooks/useServices';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import AppText from '../common/AppText';
 import IconTile from '../common/IconTile';
@@ -13,7 +13,7 @@ const getPulseTimes = ({ decisions, offsetMs, startedAt }) => {
 };
 
 const PulseTimer = () => {
-  const { dateFormatter } = useServices();
+  const dateFormatter = useDateFormatter();
   const { timeMs, elapsedSec } = useSessionValue(getPulseTimes);
   const shockCount = useSessionValue((session) => session.totals.shockCount);
 

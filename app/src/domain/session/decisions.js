@@ -12,7 +12,7 @@ const DECISION_DELAY_MS = 1500;
 export const canDecide = (session) => isInAnalysis(session) && session.phaseMs >= DECISION_DELAY_MS;
 
 const logDecision = (session, type, fields) =>
-  logEvent({ ...session, decisions: [...session.decisions, { at: session.offsetMs, type }] }, type, fields);
+  logEvent({ ...session, decisions: [...session.decisions, { at: session.offsetMs, type, ...fields }] }, type, fields);
 
 const decideAnalysis = (session, type) => {
   const analyzedSession = logAnalysisOnce(session);
