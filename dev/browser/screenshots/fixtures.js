@@ -4,7 +4,7 @@ import { AppPage } from '../support/AppPage.js';
 import { test as appTest } from '../support/fixtures.js';
 
 const START_TIME_MS = Date.parse('2027-01-07T09:36:00Z');
-const TOUCH_GUARD_MS = 500;
+const SCREEN_CHANGE_DURATION_MS = 500;
 const SETTLE_DURATION_MS = 300;
 
 /** An AppPage on a simulated clock. */
@@ -22,7 +22,7 @@ class ScreenshotPage extends AppPage {
   }
 
   waitForControls() {
-    return this.page.clock.runFor(TOUCH_GUARD_MS);
+    return this.page.clock.runFor(SCREEN_CHANGE_DURATION_MS);
   }
 
   tapAtRate(tapCount, ratePerMinute = 112) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../config/theme';
+import { useHasLargeText } from '../../hooks/useLayout';
 import { useColors } from '../../hooks/useTheme';
 import AppText from './AppText';
 import IconTile from './IconTile';
@@ -9,11 +10,12 @@ const WARNING_TONE = { color: 'warning', backgroundColor: 'warningSoft' };
 
 const StatusPanel = ({ icon, title, message, isWarning = false, hasHalo = false }) => {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const tone = isWarning ? WARNING_TONE : NORMAL_TONE;
 
   return (
     <View style={styles.panel}>
-      {hasHalo ? (
+      {hasHalo && !hasLargeText ? (
         <View style={[styles.halo, { backgroundColor: colors[tone.backgroundColor] }]}>
           <IconTile name={icon} size={92} color={tone.color} backgroundColor="surface" isRound />
         </View>

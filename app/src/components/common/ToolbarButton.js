@@ -1,15 +1,18 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import AppText from './AppText';
+import FontScaleLimit from './FontScaleLimit';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 const ToolbarButton = ({ icon, label, color = 'text', onPress }) => (
   <Touchable aria-label={label} style={styles.button} onPress={onPress}>
     <Icon name={icon} color={color} />
-    <AppText variant="caption" weight="semiBold" color={color} numberOfLines={1} adjustsFontSizeToFit>
-      {label}
-    </AppText>
+    <FontScaleLimit>
+      <AppText variant="caption" weight="semiBold" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </AppText>
+    </FontScaleLimit>
   </Touchable>
 );
 
