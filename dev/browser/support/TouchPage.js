@@ -18,9 +18,9 @@ export class TouchPage extends AppPage {
   }
 
   /** Lets animations finish and earlier touches expire, and returns a point given as fractions of the control's width and height. */
-  async getTouchPoint(name, { role, widthFraction = 0.5, heightFraction = 0.5 } = {}) {
+  async getTouchPoint(name, { widthFraction = 0.5, heightFraction = 0.5 } = {}) {
     await this.page.clock.runFor(IDLE_DURATION_MS);
-    const control = this.getControl(name, role);
+    const control = this.getControl(name);
     await control.scrollIntoViewIfNeeded();
     const { x, y, width, height } = await control.boundingBox();
     return { x: x + widthFraction * width, y: y + heightFraction * height };

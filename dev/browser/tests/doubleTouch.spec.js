@@ -54,10 +54,13 @@ test.describe('before a session', () => {
   });
 
   test('a country twice does not open the dialler', async ({ app }) => {
+    const callPoint = await app.getTouchPoint('Call Ambulance 999');
     await app.press(/^United Kingdom/);
 
-    await touchTwice(app, /^Anguilla/, { role: 'radio', secondName: /^Call/ });
+    await app.tapPoint(callPoint, DOUBLE_TOUCH_MS);
+    await app.tapPoint(callPoint, DOUBLE_TOUCH_MS);
 
+    expect(await app.getControlNameAt(callPoint)).toMatch(/^Call/);
     await expect(app.getText(DIALER_NOTICE)).toBeHidden();
   });
 
