@@ -3,15 +3,13 @@ import App from './App';
 import { createBackupApi, isApiUrlAllowed } from './src/api/backupApi';
 import { createServices } from './src/services';
 import { createDevice } from './src/services/device';
-import { backButton } from './src/services/device/backButton';
-import { textSize } from './src/services/device/textSize';
 import { createAppStore } from './src/store';
 
 const baseUrl = process.env.EXPO_PUBLIC_API_URL;
 
 // CPR guidance never depends on the server, so a missing or insecure address disables only backup and diagnostics.
 const backupApi = isApiUrlAllowed(baseUrl, { isDevelopment: __DEV__ }) ? createBackupApi({ baseUrl }) : null;
-const services = createServices({ device: { ...createDevice(), backButton, textSize }, backupApi });
+const services = createServices({ device: createDevice(), backupApi });
 const store = createAppStore(services);
 
 registerRootComponent(() => <App services={services} store={store} />);

@@ -7,6 +7,13 @@ const START_TIME_MS = Date.parse('2027-01-07T09:36:00Z');
 const SCREEN_CHANGE_DURATION_MS = 500;
 const SETTLE_DURATION_MS = 300;
 
+/** Runs in the page. A lazy image outside the viewport would never finish decoding. */
+const waitForAssets = () => {
+  const images = [...document.images];
+  images.forEach((image) => (image.loading = 'eager'));
+  return Promise.allSettled([document.fonts.ready, ...images.map((image) => image.decode())]);
+};
+
 /** An AppPage on a simulated clock. */
 class ScreenshotPage extends AppPage {
   constructor(page, servers, outputDirectory) {
@@ -18,10 +25,10 @@ class ScreenshotPage extends AppPage {
   async completeSetup(setup) {
     await this.page.clock.pauseAt(START_TIME_MS + 120000);
     await super.completeSetup(setup);
-    await this.waitForControls();
+    await this.waitForScreenChange();
   }
 
-  waitForControls() {
+  waitForScreenChange() {
     return this.page.clock.runFor(SCREEN_CHANGE_DURATION_MS);
   }
 
@@ -42,9 +49,7 @@ class ScreenshotPage extends AppPage {
 
   async capture(name) {
     await this.page.clock.runFor(SETTLE_DURATION_MS);
-    await this.page.evaluate(() =>
-      Promise.allSettled([document.fonts.ready, ...[...document.images].map((image) => image.checkVisibility() && image.decode())])
-    );
+    await this.page.evaluate(waitForAssets);
     await this.page.clock.runFor(50);
     await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`), animations: 'disabled' });
   }

@@ -70,7 +70,7 @@ const startDrill = async (app, storageEntries) => {
   await app.press(/^Two minutes/, 'radio');
   await app.page.clock.pauseAt('2027-01-07T09:40:00Z');
   await app.press('Continue');
-  await app.waitForControls();
+  await app.waitForScreenChange();
 };
 
 const checkRhythm = async (app, durationMs, decisionLabel) => {
@@ -186,9 +186,9 @@ test('log', async ({ app, page }) => {
   await page.clock.runFor(3000);
   await checkRhythm(app, 5500, 'Shock delivered');
   await app.press('Log');
-  await app.waitForControls();
+  await app.waitForScreenChange();
   await app.press('Log a shock');
-  await app.waitForControls();
+  await app.waitForScreenChange();
   await app.press(/^Undo Shock 3/);
   await page.clock.runFor(2000);
   await app.press('Log a shock');

@@ -225,3 +225,20 @@ test.describe('deletion', () => {
     });
   }
 });
+
+for (const [openerNames, closerName] of [
+  [['Options'], 'Done'],
+  [['Options', 'What to say on the call'], 'Back to CPR'],
+]) {
+  test(`"${closerName}" twice neither pauses, mutes nor counts`, async ({ app }) => {
+    await app.startSession();
+    for (const name of openerNames) await app.press(name);
+    await app.page.clock.runFor(1000);
+    const point = await app.getTouchPoint(closerName);
+
+    await app.tapPoint(point, DOUBLE_TOUCH_MS);
+    await app.tapPoint(point, DOUBLE_TOUCH_MS);
+
+    await expect(app.getText(/^(Pause|Mute|0 \/ 30)$/)).toHaveCount(3);
+  });
+}

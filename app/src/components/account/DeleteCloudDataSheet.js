@@ -1,8 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { selectIsDeletingCloudData } from '../../store/backup/backupSlice';
 import { deleteCloudData } from '../../store/backup/cloudDeletionThunks';
-import Button from '../common/Button';
-import Sheet from '../common/Sheet';
+import ConfirmSheet from '../common/ConfirmSheet';
 
 const DeleteCloudDataSheet = ({ onClose }) => {
   const dispatch = useDispatch();
@@ -13,20 +12,15 @@ const DeleteCloudDataSheet = ({ onClose }) => {
     onClose();
   };
 
-  // A request that was sent cannot be withdrawn, so closing the sheet would only look like a cancellation.
-  const cancelDeletion = () => {
-    if (!isDeleting) onClose();
-  };
-
   return (
-    <Sheet
+    <ConfirmSheet
       title="Delete all cloud data?"
       message="Your account and all its backed-up sessions are erased for good. The sessions on this phone stay."
-      onClose={cancelDeletion}
-    >
-      <Button label={isDeleting ? 'Deleting…' : 'Delete cloud data'} variant="danger" isBusy={isDeleting} onPress={confirmDeletion} />
-      <Button label="Cancel" variant="secondary" isDisabled={isDeleting} onPress={cancelDeletion} />
-    </Sheet>
+      confirmLabel={isDeleting ? 'Deleting…' : 'Delete cloud data'}
+      isBusy={isDeleting}
+      onConfirm={confirmDeletion}
+      onCancel={onClose}
+    />
   );
 };
 

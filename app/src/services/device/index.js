@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { version } from '../../../package.json';
 import { accelerometer } from './accelerometer';
 import { audioSession } from './audioSession';
+import { backButton } from './backButton';
 import { createBeatPlayer } from './beatPlayer';
 import { createClipPlayer } from './clipPlayer';
 import { haptics } from './haptics';
@@ -16,6 +17,7 @@ import { logger } from './logger';
 import { network } from './network';
 import { shareSheet } from './shareSheet';
 import { createSpeech } from './speech';
+import { textSize } from './textSize';
 import { tokenStore } from './tokenStore';
 
 /** Returns one adapter per phone capability. No other part of the app calls these native modules. */
@@ -23,6 +25,7 @@ export const createDevice = () => ({
   accelerometer,
   appInfo: { appVersion: version, platform: Platform.OS },
   audioSession,
+  backButton,
   beatPlayer: createBeatPlayer(),
   clipPlayer: createClipPlayer(),
   createUuid: randomUUID,
@@ -37,5 +40,6 @@ export const createDevice = () => ({
   network,
   shareSheet,
   speech: createSpeech(),
+  textSize,
   tokenStore,
 });
