@@ -11,7 +11,7 @@ const SHARED_COLORS = {
   onBrandMuted: '#D5E6DB',
   accent: '#A9DB6E',
   illustration: '#E6F2EA',
-  illustrationDimming: 'rgba(10, 23, 17, 0.2)',
+  illustrationDimming: 'rgba(10, 23, 17, 0.15)',
   switchThumb: '#FFFFFF',
   highlight: 'rgba(255, 255, 255, 0.13)',
   shadow: 'rgba(0, 0, 0, 0.2)',
@@ -43,7 +43,6 @@ export const LIGHT_COLORS = {
   info: '#1867A6',
   infoSoft: '#E3F1FC',
   infoButton: '#FFFFFF',
-  disclaimerBanner: '#FFF3CF',
 };
 
 export const DARK_COLORS = {
@@ -66,12 +65,12 @@ export const DARK_COLORS = {
   dangerSoft: '#3D1A17',
   success: '#5BDB8E',
   warning: '#FFB224',
-  warningSoft: '#382B0C',
+  // A dark amber turns brown on the green background, so the icon alone carries the colour.
+  warningSoft: '#20382C',
   chartWarning: '#FFB224',
   info: '#7CC7FF',
   infoSoft: '#0F2C44',
   infoButton: '#21486A',
-  disclaimerBanner: '#20382C',
 };
 
 export const FONT_FAMILIES = { regular: 'Figtree-Regular', semiBold: 'Figtree-SemiBold', extraBold: 'Figtree-ExtraBold' };

@@ -4,6 +4,8 @@ import { SIZES, SPACING } from '../config/theme';
 import { useFontScale } from './useFontScale';
 
 const MIN_REGULAR_HEIGHT = 720;
+const MIN_REGULAR_TEXT_WIDTH = 350;
+const MIN_COMPACT_TEXT_WIDTH = 320;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
 export const useIsCompact = () => {
@@ -16,6 +18,26 @@ export const useIsCompact = () => {
 export const useContentWidth = () => {
   const { width } = useWindowDimensions();
   return Math.min(width, SIZES.maxContentWidth) - 2 * SPACING.lg;
+};
+
+/** Returns the content width in units of unscaled text. */
+const useTextWidth = () => {
+  const contentWidth = useContentWidth();
+  const fontScale = useFontScale();
+  return contentWidth / fontScale;
+};
+
+/** Returns true if the card and the pad of Live Session need their smaller text styles. */
+export const useHasCompactText = () => {
+  const isCompact = useIsCompact();
+  const textWidth = useTextWidth();
+  return isCompact || textWidth < MIN_REGULAR_TEXT_WIDTH;
+};
+
+/** Returns true if even the compact text styles leave no room for icons. */
+export const useIsNarrow = () => {
+  const textWidth = useTextWidth();
+  return textWidth < MIN_COMPACT_TEXT_WIDTH;
 };
 
 /** Returns the space between a sheet's content and the bottom of the window. */

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import CallBanner from '../components/call/CallBanner';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
+import FontScaleLimit from '../components/common/FontScaleLimit';
 import Icon from '../components/common/Icon';
 import RowGroup from '../components/common/RowGroup';
 import ScreenBody from '../components/common/ScreenBody';
@@ -18,6 +19,9 @@ import { DRILLS, INPUT_MODES } from '../config/sessionModel';
 import { SPACING } from '../config/theme';
 import { selectSuggestion } from '../store/countrySlice';
 import { startSession } from '../store/live/liveThunks';
+
+// With larger text, a parent would have to scroll to find Infant.
+const EMERGENCY_MAX_FONT_SCALE = 1.25;
 
 const INITIAL_EMERGENCY_SETUP = { ageGroup: null, rescuers: 1 };
 const INITIAL_PRACTICE_SETUP = { rescuers: 1, inputMode: INPUT_MODES.tap, drill: DRILLS.free };
@@ -36,26 +40,28 @@ const SetupScreen = ({ route }) => {
   return (
     <ScreenFrame>
       <ScreenHeader title={isPractice ? 'Practice setup' : 'Emergency'} />
-      <ScreenBody>
-        <CallBanner isPractice={isPractice} />
-        <SuggestionNotice isPractice={isPractice} />
-        {isFromTraining && (
-          <RowGroup>
-            <SwitchRow
-              icon="target"
-              title="Practice"
-              subtitle="On a manikin or cushion, never a person"
-              isOn={isPractice}
-              onChange={setIsPractice}
-            />
-          </RowGroup>
-        )}
-        {isPractice ? (
-          <PracticeSetup setup={practiceSetup} onChange={setPracticeSetup} />
-        ) : (
-          <EmergencySetup setup={emergencySetup} isDense={isFromTraining || suggestion !== null} onChange={setEmergencySetup} />
-        )}
-      </ScreenBody>
+      <FontScaleLimit maxScale={isPractice ? Infinity : EMERGENCY_MAX_FONT_SCALE}>
+        <ScreenBody>
+          <CallBanner isPractice={isPractice} />
+          <SuggestionNotice isPractice={isPractice} />
+          {isFromTraining && (
+            <RowGroup>
+              <SwitchRow
+                icon="target"
+                title="Practice"
+                subtitle="On a manikin or cushion, never a person"
+                isOn={isPractice}
+                onChange={setIsPractice}
+              />
+            </RowGroup>
+          )}
+          {isPractice ? (
+            <PracticeSetup setup={practiceSetup} onChange={setPracticeSetup} />
+          ) : (
+            <EmergencySetup setup={emergencySetup} isDense={isFromTraining || suggestion !== null} onChange={setEmergencySetup} />
+          )}
+        </ScreenBody>
+      </FontScaleLimit>
       <ScreenFooter>
         {!isPractice && (
           <View style={styles.volumeHint}>

@@ -12,15 +12,19 @@ const AddLocalSessionsSheet = ({ localCount }) => {
   const addSessions = () => dispatch(setLocalSessionPolicy(LOCAL_SESSION_POLICIES.add));
   const keepSessionsLocal = () => dispatch(setLocalSessionPolicy(LOCAL_SESSION_POLICIES.keepLocal));
 
+  const buttons = (
+    <>
+      <Button label="Add to my account" onPress={addSessions} />
+      <Button label="Keep on this phone only" variant="secondary" onPress={keepSessionsLocal} />
+    </>
+  );
   return (
     <Sheet
       title={`Add ${formatCount(localCount, 'session')} to this account?`}
       message={`Another account has used this phone, so sessions saved here may not be yours. Adding them backs them up to ${email}, with their notes.`}
+      footer={buttons}
       onClose={keepSessionsLocal}
-    >
-      <Button label="Add to my account" onPress={addSessions} />
-      <Button label="Keep on this phone only" variant="secondary" onPress={keepSessionsLocal} />
-    </Sheet>
+    />
   );
 };
 

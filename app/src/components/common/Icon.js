@@ -3,7 +3,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { memo } from 'react';
 import { useColors } from '../../hooks/useTheme';
 
-const MATERIAL_ICON_NAMES = ['baby', 'cloud-check-outline', 'gesture-tap', 'human-child', 'human-male', 'metronome'];
+const MATERIAL_ICON_NAMES = ['baby', 'cellphone-check', 'cloud-check-outline', 'gesture-tap', 'human-child', 'human-male', 'metronome'];
 
 const Icon = ({ name, size = 22, color = 'text' }) => {
   const colors = useColors();

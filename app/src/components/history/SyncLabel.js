@@ -8,7 +8,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 const STYLES_BY_STATUS = {
-  [SYNC_STATUSES.local]: { label: 'Local only', icon: 'smartphone', color: 'textMuted' },
+  [SYNC_STATUSES.local]: { label: 'Local only', icon: 'cellphone-check', color: 'textMuted' },
   [SYNC_STATUSES.pending]: { label: 'Pending', icon: 'upload-cloud', color: 'warning' },
   [SYNC_STATUSES.synced]: { label: 'Synced', icon: 'cloud-check-outline', color: 'success' },
   [SYNC_STATUSES.signedOut]: { label: 'Signed out', icon: 'cloud-off', color: 'textMuted' },

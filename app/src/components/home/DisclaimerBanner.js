@@ -37,7 +37,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.button,
-    backgroundColor: colors.disclaimerBanner,
+    backgroundColor: colors.warningSoft,
   },
   text: { flex: 1, paddingTop: 1 },
 }));

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../config/theme';
-import { useIsCompact } from '../../hooks/useLayout';
+import { useIsCompact, useIsNarrow } from '../../hooks/useLayout';
 import Button from '../common/Button';
 
-/** A button below the pad. Its height is fixed, so that the pad stays in position if a label wraps. */
-const ActionButton = (buttonProps) => {
+/** One of two buttons side by side in Live Session. Its height is fixed, so that the pad stays in position if a label wraps. */
+const ActionButton = ({ icon, ...buttonProps }) => {
   const isCompact = useIsCompact();
-  return <Button style={[styles.button, isCompact && styles.compactButton]} {...buttonProps} />;
+  const isNarrow = useIsNarrow();
+  return <Button icon={isNarrow ? null : icon} style={[styles.button, isCompact && styles.compactButton]} {...buttonProps} />;
 };
 
 const styles = StyleSheet.create({

@@ -9,7 +9,7 @@ import CrossFade from '../common/CrossFade';
 import Illustration from '../common/Illustration';
 
 // In the units of the illustrations. A frame may cut off everything outside the kept band.
-const PICTURE = { width: 360, height: 240, keptTop: 22, keptHeight: 200 };
+const PICTURE = { width: 360, height: 240, keptTop: 6, keptHeight: 216 };
 
 /** Returns the largest picture that fits the width of `frame` and shows the kept band. The top, where the heads are, is cut last. */
 const fitPicture = (frame) => {

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { PROMPT_IDS } from '../../domain/session/prompts';
 import { useIsPromptActive, useSessionValue } from '../../hooks/useSessionValue';
@@ -20,11 +21,24 @@ const GuidedHeader = () => {
   const logShock = () => dispatch(liveActions.recordMissedShock());
 
   const undoButton = canUndoShock && (
-    <Button label={`Undo shock ${shockCount}`} icon="rotate-ccw" variant="secondary" size="pill" onPress={undoShock} />
+    <Button
+      label={`Undo shock ${shockCount}`}
+      icon="rotate-ccw"
+      variant="secondary"
+      size="pill"
+      style={styles.button}
+      onPress={undoShock}
+    />
   );
-  const logButton = canLogShock && <Button label="Log a shock" icon="zap" variant="aed" size="pill" onPress={logShock} />;
+  const logButton = canLogShock && (
+    <Button label="Log a shock" icon="zap" variant="aed" size="pill" style={styles.button} onPress={logShock} />
+  );
 
   return <LiveHeader action={undoButton || logButton} />;
 };
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});
 
 export default GuidedHeader;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { LIGHT_COLORS, RADII, SPACING } from '../../config/theme';
-import { useIsCompact } from '../../hooks/useLayout';
+import { useIsNarrow, useHasCompactText } from '../../hooks/useLayout';
 import { ColorSchemeContext } from '../../hooks/useTheme';
 import AppText from '../common/AppText';
 import SwipeArea from '../common/SwipeArea';
@@ -17,8 +17,9 @@ const ACCESSIBILITY_ACTIONS = [
 
 /** The light card above the pad. A swipe calls `onMoveStep(direction)`, and `action` is a button in the picture's corner. */
 const InstructionCard = ({ image, text, detail, backgroundColor = 'surface', action, onMoveStep, onTouchStart }) => {
-  const isCompact = useIsCompact();
-  const { titleVariant, detailVariant, ...bodyStyle } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const hasCompactText = useHasCompactText();
+  const isNarrow = useIsNarrow();
+  const { titleVariant, detailVariant, ...bodyStyle } = hasCompactText ? COMPACT_LAYOUT : REGULAR_LAYOUT;
 
   return (
     <View style={styles.container} onTouchStart={onTouchStart}>
@@ -35,7 +36,7 @@ const InstructionCard = ({ image, text, detail, backgroundColor = 'surface', act
         >
           <CardPicture name={image} />
           <View style={[styles.body, bodyStyle, { backgroundColor: LIGHT_COLORS[backgroundColor] }]}>
-            <AppText variant={titleVariant} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant={isNarrow ? 'heading' : titleVariant} numberOfLines={1} adjustsFontSizeToFit>
               {text}
             </AppText>
             <AppText variant={detailVariant}>{detail}</AppText>

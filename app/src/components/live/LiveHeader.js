@@ -21,11 +21,13 @@ const LiveHeader = ({ action }) => {
   return (
     <View style={styles.header}>
       {action || (
-        <AppText role="heading" variant="label" numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="label" numberOfLines={isPractice ? 1 : 2} style={styles.title}>
+            {title}
+          </AppText>
+          {isPractice && <PracticeBadge />}
+        </View>
       )}
-      {isPractice && !action && <PracticeBadge />}
       <CallButton size="pill" isPractice={isPractice} style={styles.callButton} />
     </View>
   );
@@ -33,7 +35,8 @@ const LiveHeader = ({ action }) => {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  title: { flexShrink: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm, paddingLeft: SPACING.xs },
+  title: { flexShrink: 1 },
   callButton: { marginLeft: 'auto' },
 });
 

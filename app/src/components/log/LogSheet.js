@@ -9,6 +9,7 @@ import { liveActions } from '../../store/live/liveSlice';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
 import Sheet from '../common/Sheet';
+import ActionButton from '../live/ActionButton';
 import LogRow from './LogRow';
 
 // The rows scroll within this share of the window's height, so that the buttons stay in view.
@@ -30,8 +31,8 @@ const LogSheet = ({ onClose }) => {
         ))}
       </ScrollView>
       <Columns weights={[5, 6]}>
-        <Button label="Log a shock" icon="zap" variant="secondary" onPress={() => dispatch(liveActions.recordMissedShock())} />
-        <Button label="Share handover" icon="share" variant="secondary" onPress={() => dispatch(shareLiveHandover())} />
+        <ActionButton label="Log a shock" icon="zap" variant="secondary" onPress={() => dispatch(liveActions.recordMissedShock())} />
+        <ActionButton label="Share handover" icon="share" variant="secondary" onPress={() => dispatch(shareLiveHandover())} />
       </Columns>
     </Sheet>
   );

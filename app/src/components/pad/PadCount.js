@@ -2,7 +2,7 @@ import { OPENING_BREATHS } from '../../config/protocols';
 import { getCounters } from '../../domain/session/counters';
 import { hasAdvancedAirway, hasBreathCycles } from '../../domain/session/protocol';
 import { getOpeningBreathNumber, isGivingOpeningBreaths } from '../../domain/session/steps';
-import { useIsCompact } from '../../hooks/useLayout';
+import { useHasCompactText } from '../../hooks/useLayout';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import AppText from '../common/AppText';
 import AirwayCue from './AirwayCue';
@@ -14,17 +14,17 @@ const getDisplayedCount = (session) => {
 };
 
 const PadCount = () => {
-  const isCompact = useIsCompact();
+  const hasCompactText = useHasCompactText();
   const hasAirway = useSessionValue(hasAdvancedAirway);
   const { count, target } = useSessionValue(getDisplayedCount);
 
   if (hasAirway) return <AirwayCue />;
   return (
-    <AppText variant={isCompact ? 'compactCounter' : 'counter'} isTabular>
+    <AppText variant={hasCompactText ? 'compactCounter' : 'counter'} isTabular numberOfLines={1}>
       {count}
       {target !== null && (
         // A nested text's own line height would apply to the whole line.
-        <AppText variant={isCompact ? 'figure' : 'title'} color="textMuted" style={{ lineHeight: undefined }}>
+        <AppText variant={hasCompactText ? 'figure' : 'title'} color="textMuted" style={{ lineHeight: undefined }}>
           {` / ${target}`}
         </AppText>
       )}

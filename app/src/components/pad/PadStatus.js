@@ -5,7 +5,7 @@ import { isFollowingBeat } from '../../domain/session/counters';
 import { hasBreathCycles, isGuidedView } from '../../domain/session/protocol';
 import { isSensorMode } from '../../domain/session/sensor';
 import { getOpeningRemainingMs, isGivingOpeningBreaths } from '../../domain/session/steps';
-import { useIsCompact } from '../../hooks/useLayout';
+import { useHasCompactText } from '../../hooks/useLayout';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import AppText from '../common/AppText';
 import RateFeedback from './RateFeedback';
@@ -47,8 +47,8 @@ const describeStatus = (session) => {
 };
 
 const PadStatus = () => {
-  const isCompact = useIsCompact();
-  const titleVariants = isCompact ? COMPACT_TITLE_VARIANTS : TITLE_VARIANTS;
+  const hasCompactText = useHasCompactText();
+  const titleVariants = hasCompactText ? COMPACT_TITLE_VARIANTS : TITLE_VARIANTS;
   const description = useSessionValue(describeStatus);
   if (description === null) return <RateFeedback />;
 

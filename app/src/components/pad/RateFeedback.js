@@ -4,14 +4,16 @@ import { SPACING } from '../../config/theme';
 import { classifyRate, TARGET_RATE } from '../../domain/rate';
 import { getRate, getSteadyPace } from '../../domain/session/pace';
 import { formatOptional } from '../../helpers/format';
-import { useIsCompact } from '../../hooks/useLayout';
+import { useIsNarrow, useHasCompactText } from '../../hooks/useLayout';
 import { useSessionValue } from '../../hooks/useSessionValue';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import { PACE_STYLES } from '../live/paceStyles';
 
 const RateFeedback = () => {
-  const isCompact = useIsCompact();
+  const hasCompactText = useHasCompactText();
+  const isNarrow = useIsNarrow();
+  const adviceVariant = isNarrow ? 'button' : 'heading';
   const rate = useSessionValue(getRate);
   const steadyPace = useSessionValue(getSteadyPace);
   const pace = classifyRate(rate);
@@ -23,7 +25,7 @@ const RateFeedback = () => {
   return (
     <View style={styles.container}>
       <View style={styles.rate}>
-        <AppText variant={isCompact ? 'title' : 'display'} color={color} isTabular>
+        <AppText variant={hasCompactText ? 'title' : 'display'} color={color} isTabular>
           {formatOptional(rate)}
         </AppText>
         <AppText variant="secondary" color="textMuted">
@@ -32,7 +34,7 @@ const RateFeedback = () => {
       </View>
       <View style={styles.advice}>
         {advice && <Icon name={advice.icon} size={20} color={color} />}
-        <AppText variant={advice ? 'heading' : 'secondary'} color={color}>
+        <AppText variant={advice ? adviceVariant : 'caption'} weight={advice && 'extraBold'} color={color}>
           {advice?.label ?? `Target ${TARGET_RATE.min}–${TARGET_RATE.max}`}
         </AppText>
       </View>

@@ -35,7 +35,7 @@ const TimelineRow = ({ entry, time, style }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
-  time: { minWidth: 54 },
+  time: { flexShrink: 0, minWidth: 54 },
   text: { flex: 1 },
   undone: { textDecorationLine: 'line-through' },
 });
