@@ -47,8 +47,8 @@ describe('a checkpoint', () => {
   const reloadCheckpoint = async (session) => {
     const { checkpointRepository } = createStorageServices();
     await checkpointRepository.writeCheckpoint(session);
-    const { sessions } = await checkpointRepository.listCheckpoints();
-    return sessions;
+    const { checkpoints } = await checkpointRepository.listCheckpoints();
+    return checkpoints.map((checkpoint) => checkpoint.session);
   };
 
   it('receives the default of a field that it lacks', async () => {

@@ -1,9 +1,11 @@
+import { endSession } from '../../src/domain/session/lifecycle';
 import { clearAccount, setLocalSessionPolicy } from '../../src/store/backup/accountSlice';
 import { signOut } from '../../src/store/backup/accountThunks';
 import { requestBackup } from '../../src/store/backup/backupSlice';
 import { deleteCloudData } from '../../src/store/backup/cloudDeletionThunks';
 import { selectRecord } from '../../src/store/historySlice';
 import { addToHistory, deleteSession, saveNote } from '../../src/store/historyThunks';
+import { selectInterruptedSession } from '../../src/store/live/liveSlice';
 import { saveSessionInBackground } from '../../src/store/live/saveThunks';
 import { EMAIL, OTHER_EMAIL } from '../fakes/fakeBackupApi';
 import { allowLoggedErrors } from '../fakes/fakeLogger';
@@ -144,4 +146,32 @@ it.each([
   await phone.signInAs(EMAIL);
 
   expect(phone.backupApi.listStoredSessions(EMAIL)).toEqual([]);
+});
+
+describe.each([
+  ['an ended', endSession(NEW_SESSION)],
+  ['an unfinished', NEW_SESSION],
+])('the checkpoint of %s session that is recovered after another account has signed in', (_description, session) => {
+  let phone;
+
+  beforeEach(async () => {
+    const killedPhone = await launchSignedInStore();
+    await killedPhone.services.checkpointRepository.writeCheckpoint(session);
+    await killedPhone.dispatch(signOut());
+    await killedPhone.signInAs(OTHER_EMAIL);
+    phone = await launchStore(restartPhone(killedPhone));
+  });
+
+  it('is neither listed nor offered', () => {
+    expect(phone.listRecords()).toEqual([]);
+    expect(selectInterruptedSession(phone.getState())).toBeNull();
+  });
+
+  it('is uploaded when its account signs in again', async () => {
+    await phone.dispatch(signOut());
+
+    await phone.signInAs(EMAIL);
+
+    expect(phone.backupApi.listStoredSessions(EMAIL)).toHaveLength(1);
+  });
 });

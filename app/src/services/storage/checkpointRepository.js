@@ -17,6 +17,7 @@ export const createCheckpointRepository = ({ diagnostics, storage }) => {
   const runExclusive = createSerialQueue();
   const unwrittenSessions = new Map();
   const writtenChunkCounts = new Map();
+  let currentOwner = null;
 
   const writeLatestState = async (sessionId) => {
     if (!unwrittenSessions.has(sessionId)) return;
@@ -28,7 +29,8 @@ export const createCheckpointRepository = ({ diagnostics, storage }) => {
       await storage.writeValue(getChunkKey(sessionId, index), encodeEvents(eventLog.closedChunks[index]));
       writtenChunkCounts.set(sessionId, index + 1);
     }
-    await storage.writeValue(HEAD_PREFIX + sessionId, { state, chunkCount, openChunk: encodeEvents(eventLog.openChunk) });
+    const head = { state, owner: currentOwner, chunkCount, openChunk: encodeEvents(eventLog.openChunk) };
+    await storage.writeValue(HEAD_PREFIX + sessionId, head);
   };
 
   /** An unreadable chunk loses only its own events, because the totals are in the head. */
@@ -36,29 +38,35 @@ export const createCheckpointRepository = ({ diagnostics, storage }) => {
     const { status, data: head, error } = await storage.readEntry(headKey);
     if (head === null) throw new Error(`The value of ${headKey} has the status ${status}`, { cause: error });
 
-    const { state, chunkCount, openChunk } = head;
+    const { state, owner, chunkCount, openChunk } = head;
     const chunkEntries = await storage.readEntries(listChunkKeys(state.id, chunkCount));
     const closedChunks = chunkEntries.map(({ data }) => decodeEvents(data ?? []));
     writtenChunkCounts.set(state.id, chunkCount);
-    return { ...state, eventLog: { closedChunks, openChunk: decodeEvents(openChunk) } };
+    const session = { ...state, eventLog: { closedChunks, openChunk: decodeEvents(openChunk) } };
+    return { session, owner };
   };
 
   return {
+    /** Each later write stores `owner`, because another account may be signed in when the checkpoint is recovered. */
+    setOwner(owner) {
+      currentOwner = owner;
+    },
+
     /** Calls made while a write is in flight are coalesced into one write of the latest `session`. */
     writeCheckpoint(session) {
       unwrittenSessions.set(session.id, session);
       return runExclusive(() => writeLatestState(session.id));
     },
 
-    /** Resolves with `{ sessions, unreadableCount }`. */
+    /** Resolves with `{ checkpoints, unreadableCount }`. A checkpoint is `{ session, owner }`. */
     listCheckpoints: () =>
       runExclusive(async () => {
         const headKeys = await storage.listKeys(HEAD_PREFIX);
         const results = await Promise.all(
           headKeys.map((key) => diagnostics.captureErrors('checkpoint_corrupt', () => readCheckpoint(key)))
         );
-        const sessions = results.filter(Boolean);
-        return { sessions, unreadableCount: headKeys.length - sessions.length };
+        const checkpoints = results.filter(Boolean);
+        return { checkpoints, unreadableCount: headKeys.length - checkpoints.length };
       }),
 
     removeCheckpoint: (sessionId) =>

@@ -15,13 +15,20 @@ const phoneFieldsSchema = z.looseObject({
   unsavedNotes: z.array(z.looseObject({ reason: z.string(), text: z.string() })).default([]),
 });
 
+const checkpointHeadSchema = z.looseObject({
+  state: liveSessionSchema,
+  owner: z.object({ userId: z.string().nullable(), email: z.string() }).nullable().default(null),
+  chunkCount: z.int(),
+  openChunk: encodedEventsSchema,
+});
+
 /** The current schema of each kind of value. The kind is the part of a key before its first colon. */
 const SCHEMAS = {
   settings: settingsSchema,
   account: accountSchema,
   session: recordSchema.pipe(phoneFieldsSchema),
   events: encodedEventsSchema,
-  checkpoint: z.looseObject({ state: liveSessionSchema, chunkCount: z.int(), openChunk: encodedEventsSchema }),
+  checkpoint: checkpointHeadSchema,
   'checkpoint-events': encodedEventsSchema,
 };
 

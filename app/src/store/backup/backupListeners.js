@@ -3,7 +3,7 @@ import { createSerialQueue } from '../../helpers/async';
 import { selectIsForeground, selectIsHydrated } from '../lifecycleSlice';
 import { createChangeListener } from '../listenerOptions';
 import { selectIsSessionInProgress } from '../live/liveSlice';
-import { selectIsSignedIn, setLocalSessionPolicy } from './accountSlice';
+import { selectCurrentOwner, selectIsSignedIn, setLocalSessionPolicy } from './accountSlice';
 import { requestBackup, requestManualBackup, selectIsDeletingCloudData } from './backupSlice';
 import { runBackup } from './backupThunks';
 
@@ -14,7 +14,7 @@ const isBackupRequest = isAnyOf(requestBackup, requestManualBackup, setLocalSess
 
 const selectIsBackupAllowed = (state) => selectIsSignedIn(state) && !selectIsSessionInProgress(state) && !selectIsDeletingCloudData(state);
 
-export const addBackupListeners = (startListening, { clock, diagnostics, tokenStore }) => {
+export const addBackupListeners = (startListening, { checkpointRepository, clock, diagnostics, tokenStore }) => {
   const runExclusive = createSerialQueue();
   // The reading of the monotonic clock at which the server's last Retry-After expires.
   let earliestRunMs = -Infinity;
@@ -56,4 +56,6 @@ export const addBackupListeners = (startListening, { clock, diagnostics, tokenSt
       if (!isSignedIn) diagnostics.captureErrors('token_store_failed', tokenStore.removeToken);
     })
   );
+
+  startListening(createChangeListener(selectCurrentOwner, checkpointRepository.setOwner));
 };

@@ -1,45 +1,55 @@
 import { resumeAfterInterruption } from '../../domain/session/interruption';
 import { endAtLastObservation, shouldDiscardSession } from '../../domain/session/lifecycle';
 import { isInProgress } from '../../domain/session/phase';
+import { isOwnedByOtherEmail } from '../../domain/sync';
+import { selectCurrentOwner } from '../backup/accountSlice';
 import { setUnreadableCheckpointCount } from '../historySlice';
 import { removeCheckpoint } from '../historyThunks';
 import { liveActions, selectInterruptedSession, selectLiveSession } from './liveSlice';
 import { discardSession, saveSessionInBackground } from './saveThunks';
 
-const saveOrDiscardSession = (session) =>
-  shouldDiscardSession(session) ? discardSession(session) : saveSessionInBackground(endAtLastObservation(session));
+/** `options` are those of `addToHistory`. */
+const saveOrDiscardSession = (session, options) =>
+  shouldDiscardSession(session) ? discardSession(session) : saveSessionInBackground(endAtLastObservation(session), options);
 
-const compareByStartTime = (first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt);
+const compareByStartTime = (first, second) => Date.parse(first.session.startedAt) - Date.parse(second.session.startedAt);
 
 /** A checkpoint whose removal failed outlives its session's record or tombstone, and must not bring the session back. */
-const listUnsavedSessions =
+const listUnsavedCheckpoints =
   () =>
   async (dispatch, _getState, { checkpointRepository, sessionRepository }) => {
-    const { sessions, unreadableCount } = await checkpointRepository.listCheckpoints();
+    const { checkpoints, unreadableCount } = await checkpointRepository.listCheckpoints();
     dispatch(setUnreadableCheckpointCount(unreadableCount));
 
-    const unsavedSessions = [];
-    for (const session of sessions) {
-      const record = await sessionRepository.readRecord(session.id);
-      if (record === null) unsavedSessions.push(session);
-      else dispatch(removeCheckpoint(session.id));
+    const unsavedCheckpoints = [];
+    for (const checkpoint of checkpoints) {
+      const { id } = checkpoint.session;
+      const record = await sessionRepository.readRecord(id);
+      if (record === null) unsavedCheckpoints.push(checkpoint);
+      else dispatch(removeCheckpoint(id));
     }
-    return unsavedSessions;
+    return unsavedCheckpoints;
   };
 
-/** Offers the latest unfinished checkpoint for resumption, unless a new session has started. All other checkpoints go to History. */
+/**
+ * Offers the latest unfinished checkpoint for resumption, unless a new session has started or it is another account's.
+ * All other checkpoints go to History, each in its own account.
+ */
 export const recoverSessions =
   () =>
   async (dispatch, getState, { diagnostics }) => {
-    const unsavedSessions = await diagnostics.captureErrors('checkpoint_read_failed', () => dispatch(listUnsavedSessions()));
-    if (unsavedSessions === null) return;
+    const unsavedCheckpoints = await diagnostics.captureErrors('checkpoint_read_failed', () => dispatch(listUnsavedCheckpoints()));
+    if (unsavedCheckpoints === null) return;
 
     const liveSession = selectLiveSession(getState());
-    const sessions = unsavedSessions.filter((session) => session.id !== liveSession?.id).sort(compareByStartTime);
-    const offeredSession = liveSession ? undefined : sessions.findLast(isInProgress);
+    const currentOwner = selectCurrentOwner(getState());
+    const isResumable = (checkpoint) => isInProgress(checkpoint.session) && !isOwnedByOtherEmail(checkpoint, currentOwner);
+    const checkpoints = unsavedCheckpoints.filter(({ session }) => session.id !== liveSession?.id).sort(compareByStartTime);
+    const offeredCheckpoint = liveSession ? undefined : checkpoints.findLast(isResumable);
+    const otherCheckpoints = checkpoints.filter((checkpoint) => checkpoint !== offeredCheckpoint);
 
-    if (offeredSession) dispatch(liveActions.setInterruptedSession(offeredSession));
-    sessions.filter((session) => session !== offeredSession).forEach((session) => dispatch(saveOrDiscardSession(session)));
+    if (offeredCheckpoint) dispatch(liveActions.setInterruptedSession(offeredCheckpoint.session));
+    for (const { session, owner } of otherCheckpoints) dispatch(saveOrDiscardSession(session, { owner }));
   };
 
 /** Returns a thunk that withdraws the offer and dispatches `createAction(interruptedSession)`. */

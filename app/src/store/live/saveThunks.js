@@ -16,8 +16,9 @@ const retryUntilSuccess = (thunk, toast) => async (dispatch) => {
 };
 
 export const discardSession = (session) => (dispatch) => {
+  const deleteThunk = deleteUnsavedSession(session);
   dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName: session.isPractice ? 'Training' : null }));
-  dispatch(retryUntilSuccess(deleteUnsavedSession(session), TOASTS.deleteDelayed));
+  dispatch(retryUntilSuccess(deleteThunk, TOASTS.deleteDelayed));
 };
 
 /**
@@ -32,10 +33,10 @@ export const saveSession = (session, options) => async (dispatch) => {
   return true;
 };
 
-/** Takes the ended `session` off the screen and saves it. It retries until the save succeeds, because the checkpoint may have failed too. */
-export const saveSessionInBackground = (session) => (dispatch, getState) => {
+/** Like `saveSession`, but unloads `session` at once. It retries until the save succeeds, because the checkpoint may have failed too. */
+export const saveSessionInBackground = (session, options) => (dispatch, getState) => {
   // Another account may sign in before a retry succeeds.
-  const saveThunk = saveSession(session, { owner: selectCurrentOwner(getState()) });
+  const saveThunk = saveSession(session, { owner: selectCurrentOwner(getState()), ...options });
   dispatch(liveActions.unloadSession({ sessionId: session.id, returnRouteName: null }));
   return dispatch(retryUntilSuccess(saveThunk, TOASTS.saveDelayed));
 };
