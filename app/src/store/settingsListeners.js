@@ -1,7 +1,7 @@
 import { TOASTS } from '../config/toasts';
 import { createSerialQueue } from '../helpers/async';
 import { selectAccount } from './backup/accountSlice';
-import { hydrateStore, selectHasReadTimedOut } from './lifecycleSlice';
+import { hydrateStore, selectHasReadTimedOut, setForeground } from './lifecycleSlice';
 import { createChangeListener } from './listenerOptions';
 import { selectSettings } from './settingsSlice';
 import { writeSettingsChanges } from './storedStateThunks';
@@ -16,21 +16,36 @@ const selectCanSendDiagnostics = (state) => {
 export const addSettingsListeners = (startListening, { diagnostics, storage }) => {
   const runExclusive = createSerialQueue();
 
-  const addWriteListener = (selectValue, writeValue) =>
+  const addWriteListeners = (selectValue, writeValue) => {
+    let hasWriteFailed = false;
+
+    const attemptWrite = async (listenerApi) => {
+      try {
+        await runExclusive(() => writeValue(listenerApi));
+        hasWriteFailed = false;
+      } catch (error) {
+        diagnostics.reportError('settings_write_failed', error);
+        hasWriteFailed = true;
+      }
+    };
+
     startListening({
       predicate: (action, state, previousState) => selectValue(state) !== selectValue(previousState) && !hydrateStore.match(action),
       effect: async (_action, listenerApi) => {
-        try {
-          await runExclusive(() => writeValue(listenerApi));
-        } catch (error) {
-          diagnostics.reportError('settings_write_failed', error);
-          listenerApi.dispatch(showToast(TOASTS.settingsWriteFailed));
-        }
+        await attemptWrite(listenerApi);
+        if (hasWriteFailed) listenerApi.dispatch(showToast(TOASTS.settingsWriteFailed));
       },
     });
 
-  addWriteListener(selectSettings, ({ dispatch }) => dispatch(writeSettingsChanges()));
-  addWriteListener(selectAccount, ({ getState }) => storage.writeValue('account', selectAccount(getState())));
+    // The user leaves the app to free space. Repeating the choice afterwards changes no state, and so causes no write.
+    startListening({
+      predicate: (action) => hasWriteFailed && setForeground.match(action),
+      effect: (_action, listenerApi) => attemptWrite(listenerApi),
+    });
+  };
+
+  addWriteListeners(selectSettings, ({ dispatch }) => dispatch(writeSettingsChanges()));
+  addWriteListeners(selectAccount, ({ getState }) => storage.writeValue('account', selectAccount(getState())));
 
   startListening(createChangeListener(selectCanSendDiagnostics, diagnostics.setEnabled));
 };

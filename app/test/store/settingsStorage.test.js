@@ -31,6 +31,19 @@ it('keeps diagnostics off after replacing settings that are not JSON', async () 
   expect(await readSettingsAfterRestart(phone)).toMatchObject({ voiceOn: false, diagnosticsOn: false });
 });
 
+it('stores a change whose write failed on the return to the foreground', async () => {
+  allowLoggedErrors('settings_write_failed');
+  const phone = await launchStore(createPhone());
+  phone.device.keyValueStorage.isWriteFailing = true;
+  await phone.dispatch(updateSettings({ countryOverride: 'JP' }));
+  phone.device.keyValueStorage.isWriteFailing = false;
+
+  phone.device.lifecycle.emit(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await readSettingsAfterRestart(phone)).toMatchObject({ countryOverride: 'JP' });
+});
+
 describe('after a failed read', () => {
   let phone;
 
