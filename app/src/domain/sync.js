@@ -25,7 +25,7 @@ export const isSynced = (record) => record.syncState === SYNC_STATES.synced;
 export const getDisplayedSyncStatus = (record, account) => {
   if (!isSynced(record)) return getSyncStatus(record);
   if (!account.signedIn) return SYNC_STATUSES.signedOut;
-  return account.isDeletionUnconfirmed ? SYNC_STATUSES.pending : SYNC_STATUSES.synced;
+  return isOwnedBy(record, account) && !account.isDeletionUnconfirmed ? SYNC_STATUSES.synced : SYNC_STATUSES.pending;
 };
 
 /** Returns the records to upload for `owner`. The fewest failures come first, so that one failing record blocks no other. */

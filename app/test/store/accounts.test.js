@@ -1,4 +1,5 @@
-import { selectIsSignedIn } from '../../src/store/backup/accountSlice';
+import { getDisplayedSyncStatus } from '../../src/domain/sync';
+import { selectAccount, selectIsSignedIn } from '../../src/store/backup/accountSlice';
 import { signOut } from '../../src/store/backup/accountThunks';
 import { requestBackup } from '../../src/store/backup/backupSlice';
 import { saveNote } from '../../src/store/historyThunks';
@@ -51,15 +52,30 @@ describe('an edit made while signed out', () => {
   });
 });
 
-it('backs up again after the account was deleted on another phone and created anew', async () => {
-  allowLoggedErrors('backup_failed');
-  const phone = await launchWithBackup();
-  await phone.backupApi.deleteAccount(phone.backupApi.getLastIssuedToken());
-  await phone.dispatch(requestBackup());
+describe('a session of an account that was deleted on another phone', () => {
+  let phone;
 
-  await phone.signInAs(EMAIL);
+  beforeEach(async () => {
+    allowLoggedErrors('backup_failed', 'settings_write_failed');
+    phone = await launchWithBackup();
+    await phone.backupApi.deleteAccount(phone.backupApi.getLastIssuedToken());
+    await phone.dispatch(requestBackup());
+  });
 
-  expect(phone.backupApi.listStoredSessions(EMAIL)).toHaveLength(1);
+  it('is backed up again when the same email signs in', async () => {
+    await phone.signInAs(EMAIL);
+
+    expect(phone.backupApi.listStoredSessions(EMAIL)).toHaveLength(1);
+  });
+
+  it('is not shown as synced before it has joined the new account', async () => {
+    phone.device.keyValueStorage.isWriteFailing = true;
+
+    await phone.signInAs(EMAIL);
+
+    const [record] = phone.listRecords();
+    expect(getDisplayedSyncStatus(record, selectAccount(phone.getState()))).toBe('pending');
+  });
 });
 
 it('revokes the token on sign-out', async () => {
