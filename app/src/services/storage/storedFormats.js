@@ -36,8 +36,8 @@ const SCHEMAS = {
 const MIGRATIONS = {
   2: {
     settings: (settings) => (settings.defaultInput === 'metronome' ? { ...settings, defaultInput: 'tap' } : settings),
-    // Format 1 stored the account only after a sign-in, and dropped its id on sign-out.
-    account: (account) => ({ ...account, knownUserIds: [account.userId ?? UNKNOWN_USER_ID] }),
+    // Format 1 stored the account only after a sign-in, dropped its id on sign-out, and did not record the end of a restore.
+    account: (account) => ({ ...account, knownUserIds: [account.userId ?? UNKNOWN_USER_ID], hasPendingDownloads: account.signedIn }),
     checkpoint: migrateCheckpointToFormat2,
   },
 };

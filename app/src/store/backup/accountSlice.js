@@ -22,6 +22,11 @@ const accountSlice = createSlice({
     },
     clearAccount: ({ knownUserIds }) => ({ ...SIGNED_OUT_ACCOUNT, knownUserIds }),
     expireAccount: ({ userId, email, knownUserIds }) => ({ ...SIGNED_OUT_ACCOUNT, userId, email, knownUserIds, isTokenRejected: true }),
+    addKnownUserIds(state, { payload: userIds }) {
+      for (const userId of new Set(userIds)) {
+        if (!state.knownUserIds.includes(userId)) state.knownUserIds.push(userId);
+      }
+    },
     setLocalSessionPolicy(state, { payload: policy }) {
       state.localSessionPolicy = policy;
     },
@@ -38,8 +43,15 @@ const accountSlice = createSlice({
 });
 
 export const accountReducer = accountSlice.reducer;
-export const { setAccount, clearAccount, expireAccount, setLocalSessionPolicy, setDownloadCursor, setDeletionUnconfirmed } =
-  accountSlice.actions;
+export const {
+  setAccount,
+  clearAccount,
+  expireAccount,
+  addKnownUserIds,
+  setLocalSessionPolicy,
+  setDownloadCursor,
+  setDeletionUnconfirmed,
+} = accountSlice.actions;
 
 export const selectAccount = (state) => state.account;
 

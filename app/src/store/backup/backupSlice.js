@@ -1,5 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { BACKUP_STATUSES } from '../../config/syncModel';
+import { hydrateStore } from '../lifecycleSlice';
 import { setAccount } from './accountSlice';
 
 /** Starts a backup run as soon as one is allowed. */
@@ -10,8 +11,8 @@ const INITIAL_STATE = {
   restoredCount: 0,
   // The first run after a launch, a sign-in or "Back up now" compares every record with the server's index.
   isComparisonDue: true,
-  // "Back up now" also retries rejected sessions and repairs unreadable events.
-  isRepairDue: false,
+  // It also retries rejected sessions and repairs unreadable events, but after a launch only if the last restore is unfinished.
+  isRepairDue: true,
   // The sessions that the server held and the phone lacked at the last comparison.
   missingIds: [],
   isDeletingCloudData: false,
@@ -49,7 +50,12 @@ const backupSlice = createSlice({
       state.isDeletingCloudData = isDeletingCloudData;
     },
   },
-  extraReducers: (builder) => builder.addCase(setAccount, () => INITIAL_STATE),
+  extraReducers: (builder) =>
+    builder
+      .addCase(setAccount, () => INITIAL_STATE)
+      .addCase(hydrateStore, (state, { payload }) => {
+        state.isRepairDue = payload.account.hasPendingDownloads;
+      }),
 });
 
 export const backupReducer = backupSlice.reducer;

@@ -1,10 +1,10 @@
 import { TaskAbortError } from '@reduxjs/toolkit';
 import { BACKUP_STATUSES } from '../../config/syncModel';
-import { HISTORY_STATUSES, selectHistoryStatus } from '../historySlice';
+import { HISTORY_STATUSES, selectAllRecords, selectHistoryStatus } from '../historySlice';
 import { loadHistory } from '../historyThunks';
 import { flushChangedRecords } from '../historyWriteThunks';
 import { updateSettings } from '../settingsSlice';
-import { expireAccount, selectOwner } from './accountSlice';
+import { addKnownUserIds, expireAccount, selectOwner } from './accountSlice';
 import { selectBackupCounts } from './backupSelectors';
 import { finishBackupRun, finishRepair, selectBackup, startBackupRun } from './backupSlice';
 import { handleAcceptedToken, handleRejectedToken } from './cloudDeletionThunks';
@@ -19,6 +19,12 @@ import { uploadSessions } from './upload';
  * @property {string} token
  * @property {() => void} throwIfCanceled Call it after waiting, because another account may have signed in since.
  */
+
+/** Storage format 1 kept no list of earlier accounts, so only their records identify them. */
+const registerRecordOwners = () => (dispatch, getState) => {
+  const ownerIds = selectAllRecords(getState()).map((record) => record.owner?.userId);
+  dispatch(addKnownUserIds(ownerIds.filter(Boolean)));
+};
 
 const fillUploadQueue = (run) => async (dispatch, getState) => {
   await dispatch(addSessionsToAccount(run.owner));
@@ -61,6 +67,7 @@ const syncAccount =
     if (selectHistoryStatus(getState()) !== HISTORY_STATUSES.loaded) throw new Error('The session records could not be read');
 
     const run = { owner, token, throwIfCanceled };
+    dispatch(registerRecordOwners());
     await dispatch(fillUploadQueue(run));
     await dispatch(transferSessions(run));
     throwIfCanceled();

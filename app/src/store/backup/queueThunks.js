@@ -1,7 +1,7 @@
 /* The steps that add sessions to the upload queue at the start of a backup run. */
 import { SYNC_STATUSES } from '../../config/syncModel';
 import { assignOwner, requeueRejectedRecord } from '../../domain/sessionRecord';
-import { getSyncStatus, isOwnedBy, shouldAddToAccount } from '../../domain/sync';
+import { getSyncStatus, isOwnedBy, isSynced, shouldAddToAccount } from '../../domain/sync';
 import { selectAllRecords } from '../historySlice';
 import { updateMatchingRecords } from '../historyWriteThunks';
 import { selectIncludesLocalSessions } from './accountSlice';
@@ -21,9 +21,9 @@ export const queueRejectedSessions = (owner) => {
   return updateMatchingRecords(isRejected, (record) => requeueRejectedRecord(record, Date.now()));
 };
 
-/** Reads the events of every session, and queues those that are unreadable, because the upload repairs them. */
+/** Reads the events of every synced session, and queues those that are unreadable, because the upload repairs them. */
 export const queueDamagedSessions = (run) => async (dispatch, getState) => {
-  const records = selectAllRecords(getState()).filter((record) => isOwnedBy(record, run.owner) && !record.deleted);
+  const records = selectAllRecords(getState()).filter((record) => isOwnedBy(record, run.owner) && isSynced(record) && !record.deleted);
   const damagedIds = new Set();
   for (const { id } of records) {
     const events = await dispatch(readStoredEvents(id));
