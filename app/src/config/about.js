@@ -10,7 +10,7 @@ export const ABOUT_SECTIONS = [
     icon: 'book-open',
     title: 'Guideline followed',
     paragraphs: [
-      'The steps follow the 2025 American Heart Association guidelines. Lessons say where European guidance differs. Neither body endorses this app, and no clinician has reviewed it.',
+      'The steps follow the 2025 American Heart Association guidelines. With the European Resuscitation Council’s guideline, the default in most of Europe, children and infants get 5 breaths first. Lessons say where else it differs. Neither body endorses this app, and no clinician has reviewed it.',
       'The app can measure your pace. It cannot measure how deep you push.',
     ],
   },
