@@ -15,7 +15,7 @@ export const startSmtpCatcher = async (onSignInCode) => {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
-    onData: (stream, session, callback) => reportSignInCode(stream).then(() => callback(), callback),
+    onData: (stream, smtpSession, callback) => reportSignInCode(stream).then(() => callback(), callback),
   });
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');

@@ -52,10 +52,10 @@ const generateClip = ({ audioFile, speech }) => {
 const previousManifest = readManifest();
 const manifest = {};
 
-for (const line of VOICE_LINES.toSorted((first, second) => first.audioFile.localeCompare(second.audioFile))) {
-  const previousEntry = previousManifest[line.audioFile];
-  const isCurrent = previousEntry?.transcriptHash === hashTranscript(line.speech) && existsSync(getClipPath(line.audioFile));
-  manifest[line.audioFile] ??= isCurrent ? previousEntry : generateClip(line);
+for (const voiceLine of VOICE_LINES.toSorted((first, second) => first.audioFile.localeCompare(second.audioFile))) {
+  const previousEntry = previousManifest[voiceLine.audioFile];
+  const isCurrent = previousEntry?.transcriptHash === hashTranscript(voiceLine.speech) && existsSync(getClipPath(voiceLine.audioFile));
+  manifest[voiceLine.audioFile] ??= isCurrent ? previousEntry : generateClip(voiceLine);
 }
 
 const unusedFiles = readdirSync(VOICE_DIRECTORY).filter((fileName) => fileName.endsWith('.m4a') && !manifest[path.parse(fileName).name]);

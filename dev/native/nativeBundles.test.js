@@ -11,7 +11,8 @@ for (const platform of ['ios', 'android']) {
 
     await runExpo(APP_DIRECTORY, ['export', '--platform', platform, '--output-dir', outputDirectory]);
 
-    const { fileMetadata } = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+    const metadataJson = readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8');
+    const { fileMetadata } = JSON.parse(metadataJson);
     assert.match(fileMetadata[platform].bundle, /\.hbc$/);
   });
 }

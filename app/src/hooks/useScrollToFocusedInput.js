@@ -9,15 +9,14 @@ export const useScrollToFocusedInput = () => {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      const scrollToInput = (_left, top) => scrollViewRef.current?.scrollTo({ y: Math.max(0, top - LABEL_CLEARANCE) });
-      const subscription = Keyboard.addListener('keyboardDidShow', () =>
-        TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, scrollToInput)
-      );
-      return () => subscription.remove();
-    }, [])
-  );
+  const subscribeToKeyboard = useCallback(() => {
+    const scrollToInput = (_left, top) => scrollViewRef.current?.scrollTo({ y: Math.max(0, top - LABEL_CLEARANCE) });
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, scrollToInput)
+    );
+    return () => subscription.remove();
+  }, []);
+  useFocusEffect(subscribeToKeyboard);
 
   return { scrollViewRef, contentRef };
 };

@@ -20,7 +20,7 @@ export const openDialer =
     try {
       await linking.openDialer(number);
     } catch (error) {
-      diagnostics.reportError('dialler_failed', error);
+      diagnostics.reportError('dialer_failed', error);
       dispatch(showToast(createCallFailedToast(number)));
       return;
     }

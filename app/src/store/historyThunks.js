@@ -18,6 +18,12 @@ export const loadHistory =
     dispatch(result ? setAllRecords(result) : setHistoryStatus(HISTORY_STATUSES.failed));
   };
 
+/** Resolves with null if the events are missing or unreadable, also after an I/O error. */
+export const readStoredEvents =
+  (id) =>
+  (_dispatch, _getState, { diagnostics, sessionRepository }) =>
+    diagnostics.captureErrors('history_read_failed', () => sessionRepository.readEvents(id));
+
 /** Resolves with false if the removal failed. */
 export const removeCheckpoint =
   (sessionId) =>

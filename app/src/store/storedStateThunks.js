@@ -49,7 +49,9 @@ const readStoredState =
     if (entries === null) return;
 
     const [settingsEntry, accountEntry] = entries;
-    dispatch(applyStoredState(getStoredSettings(settingsEntry), getStoredAccount(accountEntry)));
+    const settings = getStoredSettings(settingsEntry);
+    const account = getStoredAccount(accountEntry);
+    dispatch(applyStoredState(settings, account));
 
     const toast = TOASTS_BY_READ_STATUS[settingsEntry.status];
     if (toast) dispatch(showToast(toast));

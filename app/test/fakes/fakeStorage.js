@@ -25,7 +25,6 @@ export const createFakeStorage = (initialEntries = []) => {
     entries: new Map(initialEntries),
     readDelayMs: 0,
     readKeys: [],
-    getItem: (key) => read(() => getValue(key)),
     multiGet: (keys) => read(() => keys.map((key) => [key, getValue(key)])),
     getAllKeys: () => read(() => [...storage.entries.keys()]),
     setItem: write,

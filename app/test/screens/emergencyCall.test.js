@@ -68,7 +68,7 @@ it('dials the ambulance from Live Session', async () => {
 });
 
 it('shows the number to dial by hand if the dialler does not open', async () => {
-  allowLoggedErrors('dialler_failed');
+  allowLoggedErrors('dialer_failed');
   const { device } = await launchSession();
   device.linking.openDialer = throwSimulatedError;
 
@@ -85,7 +85,7 @@ describe('the call step of a session is kept', () => {
   };
 
   it('if the dialler did not open', async () => {
-    allowLoggedErrors('dialler_failed');
+    allowLoggedErrors('dialer_failed');
     const { device } = await launchApp();
     device.linking.openDialer = throwSimulatedError;
 

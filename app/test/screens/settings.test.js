@@ -73,16 +73,16 @@ describe('diagnostics', () => {
   };
 
   it('hold only a code, the version and the platform, also when signed in', async () => {
-    allowLoggedErrors('dialler_failed');
+    allowLoggedErrors('dialer_failed');
     const phone = await launchSignedIn();
 
     await failCall(phone);
 
-    expect(phone.backupApi.calls.at(-1).args).toEqual([{ code: 'dialler_failed', appVersion: '1.0.0', platform: 'ios' }]);
+    expect(phone.backupApi.calls.at(-1).args).toEqual([{ code: 'dialer_failed', appVersion: '1.0.0', platform: 'ios' }]);
   });
 
   it('are not sent after the opt-out', async () => {
-    allowLoggedErrors('dialler_failed');
+    allowLoggedErrors('dialer_failed');
     const phone = await launchApp();
     await pressButton('Settings');
     await toggleSwitch('Share diagnostics');
@@ -94,7 +94,7 @@ describe('diagnostics', () => {
   });
 
   it('are not sent before the disclaimer is acknowledged', async () => {
-    allowLoggedErrors('dialler_failed');
+    allowLoggedErrors('dialer_failed');
     const phone = await launchApp({ storageEntries: [] });
 
     await failCall(phone, 'Emergency right now? Call 15');

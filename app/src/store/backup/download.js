@@ -1,10 +1,10 @@
-import { assignOwner } from '../../domain/sessionRecord';
 import { isMissingOnPhone, isMissingOnServer } from '../../domain/sync';
 import { addUnreadableIds, selectStoredRecord, selectUnreadableIds } from '../historySlice';
-import { flushChangedRecords, updateMatchingRecords } from '../historyWriteThunks';
+import { flushChangedRecords } from '../historyWriteThunks';
 import { selectAccount, setDownloadCursor } from './accountSlice';
 import { finishComparison, selectBackup, setMissingIds } from './backupSlice';
 import { mergeRemoteSession } from './mergeThunks';
+import { queueMatchingRecords } from './queueThunks';
 
 /** Resolves with the server's index, as a map from session id to entry. */
 const fetchIndex =
@@ -24,7 +24,7 @@ const fetchIndex =
 /** Queues what the server has lost, and notes what the phone lacks, so that the totals are true before the restore ends. */
 const compareWithIndex = (index, owner) => async (dispatch, getState) => {
   const isLost = (record) => isMissingOnServer(record, index.get(record.id), owner);
-  await dispatch(updateMatchingRecords(isLost, (record) => assignOwner(record, owner)));
+  await dispatch(queueMatchingRecords(isLost, owner));
 
   const state = getState();
   const isAbsent = (id) => selectStoredRecord(state, id) === null && !selectUnreadableIds(state).includes(id);

@@ -1,13 +1,13 @@
-/* The steps that add sessions to the upload queue at the start of a backup run. */
+/* The steps that add sessions to the upload queue during a backup run. */
 import { SYNC_STATUSES } from '../../config/syncModel';
 import { assignOwner, requeueRejectedRecord } from '../../domain/sessionRecord';
 import { getSyncStatus, isOwnedBy, isSynced, shouldAddToAccount } from '../../domain/sync';
 import { selectAllRecords } from '../historySlice';
+import { readStoredEvents } from '../historyThunks';
 import { updateMatchingRecords } from '../historyWriteThunks';
 import { selectIncludesLocalSessions } from './accountSlice';
-import { readStoredEvents } from './upload';
 
-const queueMatchingRecords = (isMatch, owner) => updateMatchingRecords(isMatch, (record) => assignOwner(record, owner));
+export const queueMatchingRecords = (isMatch, owner) => updateMatchingRecords(isMatch, (record) => assignOwner(record, owner));
 
 /** Ownership is stored before the first upload, so that a session never reaches two accounts. */
 export const addSessionsToAccount = (owner) => (dispatch, getState) => {

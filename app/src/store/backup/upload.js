@@ -3,14 +3,9 @@ import { getUploadChange, getUploadFailureChange } from '../../domain/merge';
 import { createWrite, NO_CHANGE } from '../../domain/storageChange';
 import { listUploadQueue } from '../../domain/sync';
 import { selectAllRecords, selectStoredRecord } from '../historySlice';
+import { readStoredEvents } from '../historyThunks';
 import { changeSessionInBatch, flushChangedRecords } from '../historyWriteThunks';
 import { applyRemoteChange } from './mergeThunks';
-
-/** Resolves with null if the events are missing or unreadable, also after an I/O error. */
-export const readStoredEvents =
-  (id) =>
-  (_dispatch, _getState, { diagnostics, sessionRepository }) =>
-    diagnostics.captureErrors('history_read_failed', () => sessionRepository.readEvents(id));
 
 /** Resolves with the events of session `id`. Unreadable events are repaired from the backup, or are null if it has none. */
 const readOrRepairEvents =
