@@ -1,7 +1,7 @@
 import { and, eq, gt } from 'drizzle-orm';
 import { sessions } from '../db/tables.js';
 
-/** About 65 KB after compression, which takes about 5 s at 100 kbit/s. */
+/** After compression, a page of this size downloads within 10 s at 100 kbit/s. */
 const MAX_PAGE_ENTRY_COUNT = 2000;
 
 /** Returns a page of `{ id, updatedAt, deleted }` for the sessions of `userId`, from the first id or from the one that follows `after`. */
