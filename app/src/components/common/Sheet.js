@@ -69,7 +69,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   content: { paddingTop: SPACING.lg + SPACING.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
-  footer: { paddingTop: SPACING.md },
+  footer: { gap: SPACING.md, paddingTop: SPACING.md },
   title: { flexShrink: 1 },
 }));
 
