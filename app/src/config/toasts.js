@@ -9,6 +9,7 @@ export const TOASTS = {
   },
   cloudDeletionNeedsSignIn: { tone: 'warning', message: 'Could not delete your cloud data. Sign in again first.' },
   deleteDelayed: { tone: 'warning', message: 'Could not delete the session yet. We will keep trying.' },
+  noteDiscarded: { tone: 'warning', message: 'The session was deleted, so the note was not saved.' },
   saveDelayed: { tone: 'warning', message: 'Could not save the last session yet. We will keep trying.' },
   settingsNewerFormat: { tone: 'warning', message: 'Your settings are from a newer version. Update the app to use or change them.' },
   settingsUnreadable: { tone: 'warning', message: 'Could not read your settings. Check your country in Settings.' },

@@ -14,6 +14,7 @@ import NoteField from '../components/session/NoteField';
 import SessionReport from '../components/session/SessionReport';
 import UnsavedNoteSheet from '../components/session/UnsavedNoteSheet';
 import { PROTOCOLS } from '../config/protocols';
+import { TOASTS } from '../config/toasts';
 import { isNoteTooLong } from '../domain/note';
 import { useDateFormatter } from '../hooks/useDateFormatter';
 import { useSessionEvents } from '../hooks/useSessionEvents';
@@ -21,9 +22,6 @@ import { shareHandoverSummary } from '../store/handoverThunks';
 import { selectRecord } from '../store/historySlice';
 import { saveNote } from '../store/historyThunks';
 import { showToast } from '../store/toastSlice';
-
-const NOTE_DISCARDED_TOAST = { tone: 'warning', message: 'The session was deleted, so the note was not saved.' };
-const SAVE_FAILED_TOAST = { tone: 'warning', message: 'Could not save the note. Free some space on this phone and try again.' };
 
 const SessionDetailScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;
@@ -44,7 +42,7 @@ const SessionDetailScreen = ({ navigation, route }) => {
     if (isDeleted) navigation.goBack();
   }, [isDeleted, navigation]);
   useEffect(() => {
-    if (isDeleted && draftNote !== null) dispatch(showToast(NOTE_DISCARDED_TOAST));
+    if (isDeleted && draftNote !== null) dispatch(showToast(TOASTS.noteDiscarded));
   }, [dispatch, draftNote, isDeleted]);
 
   if (isDeleted) return <ScreenFrame />;
@@ -57,7 +55,7 @@ const SessionDetailScreen = ({ navigation, route }) => {
       setDraftNote((latestDraft) => (latestDraft === draftNote ? null : latestDraft));
       onSaved();
     } else {
-      dispatch(showToast(SAVE_FAILED_TOAST));
+      dispatch(showToast(TOASTS.changeNotSaved));
     }
   };
 

@@ -125,7 +125,7 @@ describe('an edited note', () => {
 
     await pressButton('Save note');
 
-    expect(screen.getByText(/Could not save the note/)).toBeOnTheScreen();
+    expect(screen.getByText(/Could not save the change/)).toBeOnTheScreen();
     expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('Edited');
   });
 

@@ -39,6 +39,8 @@ test('tapped cycle', async ({ app, page }) => {
   await page.reload();
   await app.getText('Resume or end?').waitFor();
   await app.capture('start-resume');
+  await page.clock.fastForward('45:00');
+  await app.capture('start-resume-stale');
 });
 
 test('infant with two rescuers', async ({ app, page }) => {

@@ -7,6 +7,9 @@ test('settings', async ({ app }) => {
   await app.press(/^Default input/);
   await app.capture('settings-input-sheet');
   await app.press('Done');
+  await app.press(/^Guidelines/);
+  await app.capture('settings-guidelines-sheet');
+  await app.press('Done');
   await app.press('About and disclaimer');
   await app.capture('settings-about');
   await app.press('Back');

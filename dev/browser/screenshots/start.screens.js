@@ -1,6 +1,9 @@
+import { requireAppModule } from '../../requireAppModule.js';
 import { test } from './fixtures.js';
 
-const COLLAPSED_BANNER = { bannerCollapsedVersion: '1.0.0' };
+const { version } = requireAppModule('../package.json');
+
+const COLLAPSED_BANNER = { bannerCollapsedVersion: version };
 
 test.describe('located in Paris', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 48.86, longitude: 2.35 } });

@@ -55,7 +55,7 @@ const StandClearView = () => {
 
 const styles = StyleSheet.create({
   layout: { ...CONTENT_COLUMN, flex: 1, gap: SPACING.sm + 2 },
-  step: { flex: 1, gap: SPACING.sm },
+  step: { flex: 1, justifyContent: 'center', gap: SPACING.sm },
   picture: { marginBottom: SPACING.xs, borderRadius: RADII.card },
 });
 

@@ -26,7 +26,7 @@ const RecoveryCard = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: SPACING.sm },
+  card: { flex: 1, justifyContent: 'center', gap: SPACING.sm },
   picture: { marginBottom: SPACING.xs, borderRadius: RADII.card },
 });
 

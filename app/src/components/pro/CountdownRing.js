@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme';
+import { SPACING, TEXT_VARIANTS } from '../../config/theme';
 import { getDurationSec } from '../../domain/session/lifecycle';
 import { getRoundRemainingMs, isRoundEnding, isSwapDue, ROUND_DURATION_MS } from '../../domain/session/rounds';
 import { formatOffset } from '../../helpers/format';
@@ -14,6 +14,11 @@ const MIN_LARGE_SIZE = 210;
 
 /** The text stands beside a smaller ring. */
 const MIN_ENCLOSING_SIZE = 165;
+
+const TIME_VARIANTS = ['compactStopwatch', 'counter', 'compactCounter', 'display', 'title'];
+
+/** The share of the ring that the time may span, divided by the width of a character per point of font size. */
+const TEXT_WIDTH_FACTOR = 1.28;
 
 const describeSwapRound = (session) => {
   if (isSwapDue(session)) return { caption: 'Swap now', color: 'warning' };
@@ -37,9 +42,10 @@ const describeCountdown = (session) => {
   return { ...round, timeText: formatOffset(remainingSec), progress: (1000 * remainingSec) / ROUND_DURATION_MS };
 };
 
+/** Returns the largest text style in which `timeText` fits inside a ring of `size`, or beside a small one. */
 const getTimeVariant = (timeText, size) => {
-  const variants = size >= MIN_LARGE_SIZE ? ['counter', 'compactCounter', 'display'] : ['compactCounter', 'display', 'title'];
-  return variants[timeText.length - '0:00'.length] ?? 'title';
+  const maxFontSize = (TEXT_WIDTH_FACTOR * Math.max(size, MIN_ENCLOSING_SIZE)) / timeText.length;
+  return TIME_VARIANTS.find((variant) => TEXT_VARIANTS[variant].fontSize <= maxFontSize) ?? TIME_VARIANTS.at(-1);
 };
 
 /** The time to the next rhythm check or swap. The ring pulses with the beat. */
