@@ -64,7 +64,7 @@ export const PADS_ATTACHED_STEP = {
 
 // In each stand-clear step, the fields of `withSensor` apply while the phone is on the chest.
 const STAND_CLEAR_STEP = {
-  durationMs: 4500,
+  durationMs: 5400,
   text: 'Stand clear',
   detail: 'Stop pushing. Make sure that nobody is touching the person.',
   speech: 'Stand clear. Nobody touches the person.',
@@ -77,7 +77,7 @@ const STAND_CLEAR_STEP = {
 };
 
 const ANALYZE_STEP = {
-  durationMs: 5500,
+  durationMs: 4600,
   text: 'Stand clear',
   detail: 'The AED is analysing. Nobody touches the person. Do what the AED says.',
   speech: 'The AED is analysing. Keep clear, and listen.',

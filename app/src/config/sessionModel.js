@@ -47,6 +47,7 @@ export const EVENT_TYPES = {
   resume: 'resume',
   /** An interval of `value` ms in which the app was killed, suspended or on the Summary. */
   interruption: 'interruption',
+  /** `viewMode` tells whether the AED decides when to analyze (guided) or the team does (pro). */
   aedArrived: 'aed_arrived',
   aedAnalysis: 'aed_analyse',
   /** For both decisions, `value` is the hands-off time of their analysis in ms, or null. `isLoggedLate` marks a shock entered afterwards. */

@@ -19,6 +19,7 @@ describe('the first steps', () => {
 
   it('are spoken', async () => {
     const { device } = await launchSession();
+    await advanceTime(20000);
 
     await pressButton('AED arrived');
 

@@ -36,15 +36,18 @@ export const logAnalysisOnce = (session) =>
 /** Logs the first arrival and starts the round. Like every use of the AED, it resumes a paused session. */
 export const registerAed = (session) => {
   const activeSession = resumeSession(session);
-  return session.hasAed ? activeSession : logEvent({ ...activeSession, hasAed: true, roundMs: 0 }, EVENT_TYPES.aedArrived);
+  if (session.hasAed) return activeSession;
+  return logEvent({ ...activeSession, hasAed: true, roundMs: 0 }, EVENT_TYPES.aedArrived, { viewMode: session.viewMode });
 };
 
 const canOpenGuide = (session) => !isInAnalysis(session) && session.phase !== PHASES.circulation;
 
+const hasCompletedAnalysis = ({ totals, isAnalysisOpen }) => totals.analysisCount > (isAnalysisOpen ? 1 : 0);
+
 /** After the first analysis the AED is attached, so the guide opens one step before "Stand clear". */
 export const openAedGuide = (session) => {
   if (!canOpenGuide(session) || !isGuidedView(session)) return session;
-  const isReopened = session.totals.analysisCount > 0;
+  const isReopened = hasCompletedAnalysis(session);
   const equippedSession = registerAed(session);
   return setAedStep(equippedSession, isReopened ? AED_STEP_IDS.pads : AED_STEP_IDS.power, { isReopened });
 };
@@ -76,7 +79,10 @@ export const moveAedStep = (session, direction) => {
   const isStandClearStep = STAND_CLEAR_STEP_IDS.includes(stepId);
   const steppedSession = setAedStep(session, stepId);
   if (!isInAnalysis(session)) return isStandClearStep ? startAnalysis(session) : steppedSession;
-  return isStandClearStep ? logAnalysisOnce(steppedSession) : restartCompressions(steppedSession, NOTICES.pushAgain);
+  if (isStandClearStep) return logAnalysisOnce(steppedSession);
+
+  const padsSession = setAedStep(session, stepId, { isReopened: hasCompletedAnalysis(session) });
+  return restartCompressions(padsSession, NOTICES.pushAgain);
 };
 
 /** Returns the time until an untouched analysis ends by itself. */

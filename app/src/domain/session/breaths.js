@@ -6,6 +6,7 @@ import { NOTICES, showNotice } from './notices';
 import { resetPacedCycle } from './pacing';
 import { enterPhase, isActive } from './phase';
 import { getProtocol } from './protocol';
+import { isCallLineDue, isStepActive, resumeStep } from './steps';
 
 const BREATH_BREAK_TIMEOUT_MS = 10000;
 
@@ -30,15 +31,20 @@ export const getBreakDurationMs = (session) => BREAK_BEAT_COUNTS[session.rescuer
 export const isGivingBreaths = (session) =>
   isInBreathBreak(session) && session.phaseMs < Math.floor(getBreakDurationMs(session) - PUSH_AGAIN_LEAD_MS);
 
+const isTechniquePreempted = (session) => isStepActive(session) || isCallLineDue(session) || session.aedGuide !== null;
+
 /** `breathBreak.ageGroup` outlasts the break, and shows whose breath technique has been spoken. */
-export const startBreathBreak = (session, { isPaced }) =>
-  enterPhase({ ...session, breathBreak: { isPaced, carryCount: 0, ageGroup: session.ageGroup } }, PHASES.breaths);
+export const startBreathBreak = (session, { isPaced }) => {
+  const ageGroup = isTechniquePreempted(session) ? session.breathBreak.ageGroup : session.ageGroup;
+  return enterPhase({ ...session, breathBreak: { isPaced, carryCount: 0, ageGroup } }, PHASES.breaths);
+};
 
 /** After a measured break, a run in progress carries over into the next cycle. A paced break leaves the measured count as it is. */
 export const endBreathBreak = (session) => {
   const { isPaced, carryCount } = session.breathBreak;
   const resetSession = resetPacedCycle({ ...session, cycleCompressions: isPaced ? session.cycleCompressions : carryCount });
-  return enterPhase(resetSession, PHASES.compressions);
+  const pushingSession = enterPhase(resetSession, PHASES.compressions);
+  return resumeStep(pushingSession);
 };
 
 export const endBreathBreakWithPrompt = (session) => {
@@ -51,7 +57,8 @@ const setCarryCount = (session, carryCount) => ({ ...session, breathBreak: { ...
 export const addCompressionToMeasuredBreak = (session) => {
   const carryCount = Math.min(session.breathBreak.carryCount + 1, session.run.length);
   const countedSession = setCarryCount(session, carryCount);
-  return isGivingBreaths(session) && carryCount < BREAK_ENDING_RUN_LENGTH ? countedSession : endBreathBreak(countedSession);
+  if (!isGivingBreaths(session)) return endBreathBreakWithPrompt(countedSession);
+  return carryCount < BREAK_ENDING_RUN_LENGTH ? countedSession : endBreathBreak(countedSession);
 };
 
 export const advanceMeasuredBreak = (session) => {

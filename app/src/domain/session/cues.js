@@ -22,3 +22,5 @@ export const diffCues = (previousPrompts, prompts) => {
   const cues = listCues(prompts);
   return { startedCues: subtractCues(cues, previousCues), staleCues: subtractCues(previousCues, cues) };
 };
+
+export const getMinCuePriority = (prompts) => prompts.find((prompt) => prompt.isExclusive)?.priority ?? 0;

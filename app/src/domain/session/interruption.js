@@ -6,14 +6,15 @@ import { closeAedGuide, isInAnalysis, startRound } from './aedGuide';
 import { endBreathBreakWithPrompt } from './breaths';
 import { advanceClocks } from './clocks';
 import { restartCpr } from './decisions';
+import { isTimedDrill } from './drills';
 import { logEvent } from './eventLog';
 import { NOTICES, showNotice } from './notices';
 import { resetRate } from './pace';
 import { closePacedStretch } from './pacing';
 import { resumeSession } from './pause';
-import { enterPhase } from './phase';
+import { enterPhase, isPaused } from './phase';
 import { resetSensorIdleTime } from './sensor';
-import { setInBackground, showHandsStep, skipSteps } from './steps';
+import { resumeStep, setInBackground, showHandsStep, skipSteps } from './steps';
 
 /** After a longer interruption, an opening step, a breath break or a stand-clear step would only delay compressions. */
 const MAX_SHORT_INTERRUPTION_MS = 30000;
@@ -39,16 +40,15 @@ const resumeInCompressions = (session) => {
   return showHandsStep(pushingSession);
 };
 
-/** Logs the time up to `offsetMs` as an interruption. It is part of the duration unless `session` is stale. */
+/** Logs the time up to `offsetMs` as an interruption. It is part of the duration unless `session` is stale or a timed drill. */
 export const skipInterruption = (session, offsetMs) => {
   const interruptionMs = offsetMs - session.offsetMs;
   if (interruptionMs === 0) return session;
 
   const closedSession = closePacedStretch(session);
   const loggedSession = logEvent(closedSession, EVENT_TYPES.interruption, { value: interruptionMs });
-  const timedSession = isStale(session, offsetMs)
-    ? resetRate({ ...loggedSession, offsetMs })
-    : advanceClocks(loggedSession, interruptionMs);
+  const areClocksStopped = isStale(session, offsetMs) || isTimedDrill(session);
+  const timedSession = areClocksStopped ? resetRate({ ...loggedSession, offsetMs }) : advanceClocks(loggedSession, interruptionMs);
   const nextBeatIndex = Math.floor((offsetMs - session.beatOriginMs) / BEAT_INTERVAL_MS) + 1;
   const currentSession = resetSensorIdleTime({ ...timedSession, nextBeatIndex });
 
@@ -66,7 +66,7 @@ const returnToSession = (session, nowMs) => {
 /** "Resume" in "Resume or end?", at the wall-clock time `nowMs`. */
 export const resumeAfterInterruption = (session, nowMs) => {
   const currentSession = returnToSession(session, nowMs);
-  return resumeSession(currentSession);
+  return isPaused(currentSession) ? resumeSession(currentSession) : resumeStep(currentSession);
 };
 
 /** "Restart CPR" on the Summary of the ended `session`, at the wall-clock time `nowMs`. */

@@ -1,11 +1,11 @@
 import { STEP_IDS } from '../../config/protocols';
-import { INPUT_MODES, VIEW_MODES } from '../../config/sessionModel';
+import { AGE_GROUPS, INPUT_MODES, VIEW_MODES } from '../../config/sessionModel';
 import { isInAnalysis } from './aedGuide';
 import { endBreathBreakWithPrompt, isInBreathBreak } from './breaths';
 import { completeCycleIfDue } from './cycles';
 import { isInputModeAllowed, setInputMode } from './input';
 import { hasBreathCycles, logProtocolChange } from './protocol';
-import { showHandsStep, skipSteps } from './steps';
+import { isGivingOpeningBreaths, showHandsStep, skipSteps } from './steps';
 
 /** Applies `changes` at once: a count at or past the new target prompts breaths, and a mode without breaks ends the current one. */
 const changeProtocol = (session, changes) => {
@@ -25,7 +25,9 @@ export const setAgeGroup = (session, ageGroup) => {
   if (ageGroup === session.ageGroup) return session;
   const allowedSession = isInputModeAllowed(ageGroup, session.inputMode) ? session : setInputMode(session, INPUT_MODES.tap);
   const changedSession = changeProtocol(allowedSession, { ageGroup });
-  return [STEP_IDS.check, STEP_IDS.call].includes(session.stepId) ? changedSession : showHandsStep(changedSession);
+  if ([STEP_IDS.check, STEP_IDS.call].includes(session.stepId)) return changedSession;
+  const keepsOpeningBreaths = isGivingOpeningBreaths(session) && ageGroup !== AGE_GROUPS.adult;
+  return keepsOpeningBreaths ? changedSession : showHandsStep(changedSession);
 };
 
 /** The Pro view has neither steps nor the first three steps of the AED Guide. */

@@ -1,4 +1,5 @@
 import { PACES } from '../../config/sessionModel';
+import { getMaxClipDurationMs } from '../../config/voiceLines';
 import { appendToRateWindow, calculateRate, classifyRate, expireRateWindow } from '../rate';
 
 // A pace is steady if this many of the recent intervals have it. A missed or a doubled tap changes at most two.
@@ -22,11 +23,16 @@ const getPromptAgeMs = ({ pacePrompt, offsetMs }) => (pacePrompt === null ? Infi
 /** Returns true while the last pace prompt is recent. */
 export const isPacePromptCurrent = (session) => getPromptAgeMs(session) < PROMPT_LIFETIME_MS;
 
-/** A correction repeats while it applies. "Good pace" follows a correction once. */
+const isCoachingLinePlaying = ({ coaching: { current }, offsetMs }) =>
+  current !== null && offsetMs - current.startAt < getMaxClipDurationMs(current);
+
+/** A correction repeats while it applies, and "Good pace" follows it once. Only a new correction interrupts a coaching line. */
 const isPromptDue = (session, pace) => {
   if (pace === null) return false;
-  if (pace !== PACES.good) return getPromptAgeMs(session) >= MIN_PROMPT_INTERVAL_MS;
-  return session.pacePrompt !== null && session.pacePrompt.pace !== PACES.good;
+  const previousPace = session.pacePrompt?.pace ?? PACES.good;
+  const isNewCorrection = pace !== PACES.good && pace !== previousPace;
+  if (!isNewCorrection && isCoachingLinePlaying(session)) return false;
+  return pace === PACES.good ? previousPace !== PACES.good : getPromptAgeMs(session) >= MIN_PROMPT_INTERVAL_MS;
 };
 
 export const resetRate = (session) => ({ ...session, rateWindow: [], intervalPaces: [] });

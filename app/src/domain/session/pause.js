@@ -4,6 +4,7 @@ import { NOTICES, showNotice } from './notices';
 import { resetRate } from './pace';
 import { closePacedStretch } from './pacing';
 import { enterPhase, isActive, isPaused } from './phase';
+import { resumeStep } from './steps';
 
 const FIRST_ANNOUNCEMENT_INTERVAL_MS = 10000;
 const LATER_ANNOUNCEMENT_INTERVAL_MS = 60000;
@@ -19,8 +20,9 @@ export const pauseSession = (session) => {
 export const resumeSession = (session) => {
   if (!isPaused(session)) return session;
   const activeSession = logEvent({ ...session, status: STATUSES.active }, EVENT_TYPES.resume);
-  if (session.phase !== PHASES.compressions) return activeSession;
-  const pushingSession = enterPhase(activeSession, PHASES.compressions);
+  const steppedSession = resumeStep(activeSession);
+  if (session.phase !== PHASES.compressions) return steppedSession;
+  const pushingSession = enterPhase(steppedSession, PHASES.compressions);
   return showNotice(pushingSession, NOTICES.pushAgain);
 };
 

@@ -1,7 +1,8 @@
 /* The steps of the guided view. The opening ends at the push step. An earlier step can be shown again later, while CPR continues. */
 import { OPENING_BREATHS, STEP_IDS } from '../../config/protocols';
 import { PHASES } from '../../config/sessionModel';
-import { NOTICES, showNotice } from './notices';
+import { getMaxClipDurationMs } from '../../config/voiceLines';
+import { hasNotice, NOTICES, showNotice } from './notices';
 import { enterPhase } from './phase';
 import { getProtocol, isGuidedView } from './protocol';
 
@@ -10,7 +11,9 @@ export const findStep = (session, stepId) => getProtocol(session).steps.find((st
 export const getStep = (session) => findStep(session, session.stepId);
 
 /** Returns true in the phases in which a step can hold the card. */
-export const isStepPhase = ({ phase }) => phase === PHASES.opening || phase === PHASES.compressions;
+const isStepPhase = ({ phase }) => phase === PHASES.opening || phase === PHASES.compressions;
+
+export const isStepActive = (session) => isGuidedView(session) && isStepPhase(session) && session.stepMs < getStep(session).durationMs;
 
 export const isGivingOpeningBreaths = (session) => session.stepId === STEP_IDS.openingBreaths;
 
@@ -54,6 +57,12 @@ export const skipSteps = (session) => {
   return isBeforeCallEnd && session.callPressedAt === null ? showNotice(pushingSession, NOTICES.call) : pushingSession;
 };
 
+export const isCallLineDue = (session) => hasNotice(session, NOTICES.call) && isGuidedView(session) && session.callPressedAt === null;
+
+/** The line of a skipped call step waits for an active step, so its notice must not expire meanwhile. */
+export const postponeCallLine = (session) =>
+  isCallLineDue(session) && isStepActive(session) ? showNotice(session, NOTICES.call) : session;
+
 export const showHandsStep = (session) => (isGuidedView(session) ? showStep(session, STEP_IDS.hands) : session);
 
 export const advanceSteps = (session, elapsedMs) => {
@@ -64,6 +73,13 @@ export const advanceSteps = (session, elapsedMs) => {
   const [nextStep] = listAdjacentSteps(session, 1);
   const isHandsStepUnseen = session.stepId === STEP_IDS.hands && session.isInBackground;
   return showStep({ ...session, isHandsStepUnseen }, nextStep.id, stepMs - getStep(session).durationMs);
+};
+
+/** The voice cannot resume in mid-line. After a break, a step therefore ends if its line had time to finish, and otherwise restarts. */
+export const resumeStep = (session) => {
+  if (!isStepActive(session) || isGivingOpeningBreaths(session)) return session;
+  const step = getStep(session);
+  return session.stepMs < getMaxClipDurationMs(step) ? showStep(session, step.id) : advanceSteps(session, step.durationMs - session.stepMs);
 };
 
 /** A hands step that passed in the background is repeated on return. */

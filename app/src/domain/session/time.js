@@ -8,7 +8,7 @@ import { skipInterruption } from './interruption';
 import { endSession, endUnattendedSession } from './lifecycle';
 import { isInProgress, isPaused } from './phase';
 import { advanceSensorIdleTime } from './sensor';
-import { advanceSteps } from './steps';
+import { advanceSteps, postponeCallLine } from './steps';
 
 /** A longer interval between two updates means that the app was suspended. */
 const MAX_UPDATE_INTERVAL_MS = 3000;
@@ -27,7 +27,8 @@ const advanceObservedTime = (session, offsetMs) => {
 
   const sensedSession = advanceSensorIdleTime(timedSession, elapsedMs);
   const steppedSession = advanceSteps(sensedSession, elapsedMs);
-  return advanceCoaching(steppedSession);
+  const postponedSession = postponeCallLine(steppedSession);
+  return advanceCoaching(postponedSession);
 };
 
 const advanceThroughBeats = (session, offsetMs) => {

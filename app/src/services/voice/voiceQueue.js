@@ -4,10 +4,12 @@ const compareByPriority = (first, second) => second.priority - first.priority;
 export const createVoiceQueue = (voiceLinePlayer) => {
   let pendingCues = [];
   let currentCue = null;
+  let currentMinPriority = 0;
 
   const playNextCue = () => {
     pendingCues.sort(compareByPriority);
-    currentCue = pendingCues.shift() ?? null;
+    const hasPlayableCue = pendingCues.some((cue) => cue.priority >= currentMinPriority);
+    currentCue = hasPlayableCue ? pendingCues.shift() : null;
     if (currentCue === null) return;
 
     const { voiceLine, prefersClip, rate } = currentCue;
@@ -20,8 +22,12 @@ export const createVoiceQueue = (voiceLinePlayer) => {
   };
 
   return {
-    /** Cancels `staleCues` and queues `startedCues`. These interrupt a cue of lower priority, which is queued again if it is essential. */
-    updateCues({ startedCues, staleCues, rate }) {
+    /**
+     * Cancels `staleCues` and queues `startedCues`. These interrupt a cue of lower priority, which is queued again if it is essential.
+     * A cue below `minPriority` stays queued until a later update lowers that value.
+     */
+    updateCues({ startedCues, staleCues, minPriority = 0, rate }) {
+      currentMinPriority = minPriority;
       const isStale = ({ key }) => staleCues.some((cue) => cue.key === key);
       const isInterrupted = currentCue && startedCues.some((cue) => cue.priority > currentCue.priority);
 

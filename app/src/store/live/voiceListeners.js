@@ -1,5 +1,5 @@
 import { PROMPTS } from '../../config/prompts';
-import { createCue, diffCues } from '../../domain/session/cues';
+import { createCue, diffCues, getMinCuePriority } from '../../domain/session/cues';
 import { createChangeListener } from '../listenerOptions';
 import { selectSettings, updateSettings } from '../settingsSlice';
 import { selectActivePrompts, selectLiveSession } from './liveSlice';
@@ -18,7 +18,7 @@ export const addVoiceListeners = (startListening, { voice }) => {
       const { startedCues, staleCues } = diffCues(previousPrompts, prompts);
       const { voiceRate } = selectSettings(getState());
       previousPrompts = prompts;
-      voice.updateCues({ startedCues, staleCues, rate: voiceRate });
+      voice.updateCues({ startedCues, staleCues, minPriority: getMinCuePriority(prompts), rate: voiceRate });
     })
   );
 

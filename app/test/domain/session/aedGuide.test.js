@@ -19,7 +19,7 @@ it.each([
   ['59.9 s at step 1', [openAedGuide, elapseTime(59900)], 'power'],
   ['60 s at step 1', [openAedGuide, elapseTime(60000)], undefined],
   ['60 s with a touch in between', [openAedGuide, elapseTime(30000), registerTouch, elapseTime(30000)], 'power'],
-  ['4.5 s of standing clear', [startAnalysis, elapseTime(4500)], 'analyze'],
+  ['5.4 s of standing clear', [startAnalysis, elapseTime(5400)], 'analyze'],
   ['39.9 s of standing clear', [startAnalysis, elapseTime(39900)], 'shock'],
   ['40 s of standing clear', [startAnalysis, elapseTime(40000)], undefined],
   ['a swipe past the shock step', [startAnalysis, NEXT, NEXT, NEXT], 'shock'],
@@ -28,7 +28,25 @@ it.each([
 });
 
 it('says at the pads step to stand clear when the AED says so', () => {
-  expect(listCueTexts([openAedGuide, NEXT, NEXT])).toContain('Stand clear when the AED says so.');
+  expect(listCueTexts([elapseTime(20000), openAedGuide, NEXT, NEXT])).toContain('Stand clear when the AED says so.');
+});
+
+it('speaks a step that was opened during the opening after the push step', () => {
+  expect(listCueTexts([openAedGuide, elapseTime(14200)]).slice(3)).toEqual([
+    'Push hard and fast, with the beat.',
+    'Switch the AED on, and follow its voice.',
+  ]);
+});
+
+it('does not interrupt the call line with a step', () => {
+  expect(listCueTexts([addCompressions(3), openAedGuide]).at(-1)).toBe('Call for help on speaker. Do as they say.');
+});
+
+it.each([
+  ['the first analysis', 'Place the pads', [startAnalysis, NEXT, BACK]],
+  ['a later analysis', 'Leave the pads on', [startAnalysis, elapseTime(40000), startAnalysis]],
+])('goes back from %s to "%s"', (_description, expectedText, steps) => {
+  expect(getAedStep(buildSession([steps, BACK])).text).toBe(expectedText);
 });
 
 it('says every 10 s from the shock step to push when the AED says so', () => {
@@ -36,11 +54,17 @@ it('says every 10 s from the shock step to push when the AED says so', () => {
 });
 
 it('says to lift the phone at every stand-clear step in sensor mode', () => {
-  expect(listCueOffsets(/^Lift the phone/, [startAnalysis, elapseTime(12000)], { inputMode: 'sensor' })).toEqual([0, 4500, 10000]);
+  expect(listCueOffsets(/^Lift the phone/, [startAnalysis, elapseTime(12000)], { inputMode: 'sensor' })).toEqual([0, 5400, 10000]);
 });
 
 it('tells two rescuers to swap at an analysis', () => {
   expect(listCueTexts([startAnalysis], { rescuers: 2 })).toContain('Swap if you can');
+});
+
+it('does not tell two rescuers to swap back after pushing while charging', () => {
+  const steps = [startAnalysis, pushWhileCharging, elapseTime(8000), startAnalysis];
+
+  expect(listCueOffsets(/^Swap/, steps, { rescuers: 2, viewMode: 'pro' })).toEqual([0]);
 });
 
 it.each([

@@ -1,7 +1,8 @@
+import { openAedGuide } from '../../../src/domain/session/aedGuide';
 import { confirmBreaths } from '../../../src/domain/session/breaths';
 import { setAgeGroup, setRatio } from '../../../src/domain/session/options';
 import { getBeatVolume } from '../../../src/domain/session/sound';
-import { addCompressions, applyRule, buildSession, elapseTime, listCueOffsets } from '../../support/liveSession';
+import { addCompressions, applyRule, buildSession, elapseTime, listCueOffsets, listPromptIds } from '../../support/liveSession';
 
 const CYCLE = addCompressions(30);
 
@@ -37,6 +38,19 @@ it.each([
 
 it('speaks the technique before the first break only', () => {
   expect(listCueOffsets(/^Breaths next/, [CYCLE, confirmBreaths, CYCLE])).toEqual([10900]);
+});
+
+it.each([
+  ['a step', applyRule(setAgeGroup, 'infant')],
+  ['the AED Guide', openAedGuide],
+])('speaks the technique again before the second break if %s preempted it', (_description, preemptTechnique) => {
+  const steps = [addCompressions(25), preemptTechnique, addCompressions(5), confirmBreaths, addCompressions(20)];
+
+  expect(listPromptIds(buildSession(steps))).toContain('breathTechnique');
+});
+
+it('lets "Push again" finish after the compression that answers it', () => {
+  expect(listPromptIds(buildSession([CYCLE, elapseTime(5700), addCompressions(1)]))).toContain('pushAgain');
 });
 
 it.each([

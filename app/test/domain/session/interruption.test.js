@@ -34,6 +34,16 @@ it.each([
   expect(buildSession(steps).phase).toBe(expectedPhase);
 });
 
+it('stops the clock of a timed drill during an interruption', () => {
+  const session = buildSession([elapseTime(40000), resumeAfter(600000)], { isPractice: true, drill: 'twoMinutes' });
+
+  expect(getDurationSec(session)).toBe(40);
+});
+
+it('restarts a step whose line a force-quit interrupted', () => {
+  expect(buildSession([elapseTime(11000), resumeAfter(8000)])).toMatchObject({ stepId: 'hands', stepMs: 0 });
+});
+
 it('starts no paced interval inside an interruption', () => {
   const session = buildSession([addCompressions(4, 500), skipTime(60000), elapseTime(6000), endSession]);
 

@@ -1,5 +1,7 @@
 import { registerCallPress } from '../../../src/domain/session/activity';
+import { confirmBreaths } from '../../../src/domain/session/breaths';
 import { setAgeGroup } from '../../../src/domain/session/options';
+import { pauseSession, resumeSession } from '../../../src/domain/session/pause';
 import { getBeatVolume } from '../../../src/domain/session/sound';
 import { moveStep, setInBackground } from '../../../src/domain/session/steps';
 import { addCompressions, applyRule, buildSession, elapseTime, listCueOffsets, listCueTexts, skipTime } from '../../support/liveSession';
@@ -52,6 +54,21 @@ describe('the opening breaths', () => {
   it('end if the age group changes to adult', () => {
     expect(buildSession([elapseTime(12000), applyRule(setAgeGroup, 'adult')], ERC_INFANT).stepId).toBe('hands');
   });
+
+  it('continue if the age group changes to child', () => {
+    expect(buildSession([elapseTime(12000), applyRule(setAgeGroup, 'child')], ERC_INFANT).stepId).toBe('openingBreaths');
+  });
+});
+
+it.each([
+  ['a pause', [elapseTime(10000), pauseSession, resumeSession]],
+  ['a breath break', [addCompressions(27), applyRule(moveStep, -1), addCompressions(3), confirmBreaths]],
+])('restarts a step whose line %s interrupted', (_description, steps) => {
+  expect(buildSession(steps)).toMatchObject({ stepId: 'hands', stepMs: 0 });
+});
+
+it('does not repeat a step whose line finished before a pause', () => {
+  expect(buildSession([elapseTime(13500), pauseSession, resumeSession]).stepId).toBe('push');
 });
 
 it('keeps pacing while an earlier step is shown again', () => {
@@ -64,6 +81,10 @@ it('holds the step during a short suspension', () => {
 
 it('shows the hands step with compressions after a long suspension', () => {
   expect(buildSession([elapseTime(6000), skipTime(55000)])).toMatchObject({ stepId: 'hands', phase: 'compressions' });
+});
+
+it('speaks a call line that a long suspension skipped after the hands and push steps', () => {
+  expect(listCueOffsets(/^Call for help/, [skipTime(50000), elapseTime(15000)])).toEqual([59400]);
 });
 
 describe('in the background', () => {

@@ -1,22 +1,27 @@
 import { AED_STEP_IDS, AED_STEPS } from '../../../config/aedSteps';
 import { PROMPTS } from '../../../config/prompts';
+import { PHASES } from '../../../config/sessionModel';
 import { getAedStep, HANDS_OFF_LIMIT_MS, isInAnalysis } from '../aedGuide';
 import { hasNotice, NOTICES } from '../notices';
 import { isGuidedView } from '../protocol';
 import { getCompletedRoundCount, isAnalysisDue, isAnalysisReminderDue, isRoundEnding, isSwapDue } from '../rounds';
 import { isSensorMode } from '../sensor';
+import { isCallLineDue } from '../steps';
 import { createCard, getVoiceLineForView } from './content';
 
 const RESTART_PROMPT_INTERVAL_MS = 10000;
 
+/** During the opening and its call line the guide is only shown, so that whoever is at the chest hears those. */
+const isGuideSpoken = (session) => session.aedGuide !== null && session.phase !== PHASES.opening && !isCallLineDue(session);
+
 export const getAedStepPrompt = (session) => {
-  if (session.aedGuide === null) return null;
+  if (!isGuideSpoken(session)) return null;
   if (isGuidedView(session)) return { voiceLine: getAedStep(session), prefersClip: true };
   return { voiceLine: isSensorMode(session) ? PROMPTS.handsOffWithSensor : PROMPTS.handsOff };
 };
 
 export const getAwaitAnalysisPrompt = (session) =>
-  session.aedGuide?.stepId === AED_STEP_IDS.pads && { voiceLine: PROMPTS.awaitAnalysis, prefersClip: true };
+  isGuideSpoken(session) && session.aedGuide.stepId === AED_STEP_IDS.pads && { voiceLine: PROMPTS.awaitAnalysis, prefersClip: true };
 
 export const getAwaitRestartPrompt = (session) => {
   const { stepId, stepMs } = session.aedGuide;
@@ -56,9 +61,12 @@ export const getAnalysisDuePrompt = (session) => isAnalysisDue(session) && {};
 export const getRoundEndingPrompt = (session) =>
   !isGuidedView(session) && isRoundEnding(session) && { voiceLine: session.rescuers === 2 ? PROMPTS.prepareSwap : PROMPTS.prepareCheck };
 
+/** Rescuers who pushed during an open analysis, as while charging, have already swapped for it. */
+const isAtNewAnalysis = (session) => isInAnalysis(session) && !(session.isAnalysisOpen && session.roundMs > 0);
+
 /** A bystander may follow the AED without touching the phone, so the guided view also says to swap with the reminder. */
 export const getSwapPrompt = (session) => {
-  const isAtAnalysis = isInAnalysis(session) || (isGuidedView(session) && isAnalysisReminderDue(session));
+  const isAtAnalysis = isAtNewAnalysis(session) || (isGuidedView(session) && isAnalysisReminderDue(session));
   if (session.rescuers !== 2 || !(isAtAnalysis || isSwapDue(session))) return null;
   const occurrence = isInAnalysis(session) ? 0 : getCompletedRoundCount(session);
   return { card: createCard(session, PROMPTS.swapRescuers), voiceLine: getVoiceLineForView(session, PROMPTS.swapRescuers), occurrence };

@@ -13,10 +13,17 @@ const TECHNIQUE_LEAD_COUNT = 10;
 export const getTechniqueLeadCount = (session) =>
   isGuidedView(session) && session.breathBreak.ageGroup !== session.ageGroup ? TECHNIQUE_LEAD_COUNT : 0;
 
+export const isTechniqueDue = (session) => {
+  const leadCount = getTechniqueLeadCount(session);
+  return session.phase === PHASES.compressions && leadCount > 0 && getRemainingPushCount(session) <= leadCount;
+};
+
+/** The lines of the guided view are too long to finish before "Push again", so they wait. */
 export const getGiveBreathsPrompt = (session) =>
   isGivingBreaths(session) && {
     card: createCard(session, getProtocol(session).breathCard),
     voiceLine: getVoiceLineForView(session, PROMPTS.giveBreaths),
+    isExclusive: isGuidedView(session),
   };
 
 export const getPushAgainPrompt = (session) => {
@@ -38,8 +45,7 @@ export const getOpeningBreathPrompt = (session) => {
 };
 
 export const getBreathTechniquePrompt = (session) => {
-  const leadCount = getTechniqueLeadCount(session);
-  if (session.phase !== PHASES.compressions || leadCount === 0 || getRemainingPushCount(session) > leadCount) return null;
+  if (!isTechniqueDue(session)) return null;
   const voiceLine = getProtocol(session).breathTechniqueLine;
   return { card: createCard(session, { detail: voiceLine.speech }), voiceLine, prefersClip: true };
 };

@@ -13,6 +13,7 @@ import * as stoppedPrompts from './stoppedPrompts';
  * @property {{ speech, audioFile }} [voiceLine] What is spoken when the prompt becomes active.
  * @property {boolean} [prefersClip] True if the line plays its clip, and false or absent if it uses the speech engine.
  * @property {number} [occurrence] The line is spoken again whenever this changes.
+ * @property {boolean} [isExclusive] True if the lines of lower priority wait until this prompt is inactive.
  */
 
 // Each table lists its prompts from the most to the least important. A rule returns the prompt's fields, or a falsy value if it is inactive.
@@ -33,9 +34,10 @@ const CPR_RULES = {
   analysisTimeout: aedPrompts.getAnalysisTimeoutPrompt,
   pushAgain: breathPrompts.getPushAgainPrompt,
   confirmBreaths: breathPrompts.getConfirmBreathsPrompt,
+  resumeAfterDecision: aedPrompts.getResumePrompt,
+  step: pushPrompts.getStepPrompt,
   aedStep: aedPrompts.getAedStepPrompt,
   awaitAnalysis: aedPrompts.getAwaitAnalysisPrompt,
-  resumeAfterDecision: aedPrompts.getResumePrompt,
   undoShock: aedPrompts.getUndoShockPrompt,
   analysisReminder: aedPrompts.getAnalysisReminderPrompt,
   analysisDue: aedPrompts.getAnalysisDuePrompt,
@@ -43,7 +45,6 @@ const CPR_RULES = {
   swap: aedPrompts.getSwapPrompt,
   airwayBreath: breathPrompts.getAirwayBreathPrompt,
   pace: pushPrompts.getPacePrompt,
-  step: pushPrompts.getStepPrompt,
   call: pushPrompts.getCallPrompt,
   openingBreath: breathPrompts.getOpeningBreathPrompt,
   breathTechnique: breathPrompts.getBreathTechniquePrompt,

@@ -3,28 +3,31 @@ import { PROMPTS } from '../../../config/prompts';
 import { STEP_IDS } from '../../../config/protocols';
 import { PACES, PHASES } from '../../../config/sessionModel';
 import { isListeningToCall } from '../activity';
-import { hasNotice, NOTICES } from '../notices';
 import { isPacePromptCurrent } from '../pace';
 import { isGuidedView } from '../protocol';
 import { isAwaitingPlacement, shouldOfferTap } from '../sensor';
-import { findStep, getStep, isStepPhase } from '../steps';
+import { findStep, getStep, isCallLineDue, isStepActive } from '../steps';
+import { isTechniqueDue } from './breathPrompts';
 import { createCard, getVoiceLineForView } from './content';
 
 const PACE_LINES = { [PACES.slow]: PROMPTS.faster, [PACES.good]: PROMPTS.goodPace, [PACES.fast]: PROMPTS.slower };
 
-export const getPacePrompt = (session) =>
-  session.phase === PHASES.compressions && isPacePromptCurrent(session) && { voiceLine: PACE_LINES[session.pacePrompt.pace] };
+/** The breath technique would have no time to repeat after an interruption. */
+export const getPacePrompt = (session) => {
+  if (session.phase !== PHASES.compressions || !isPacePromptCurrent(session) || isTechniqueDue(session)) return null;
+  return { voiceLine: PACE_LINES[session.pacePrompt.pace] };
+};
 
 export const getCallPrompt = (session) => {
-  if (!hasNotice(session, NOTICES.call) || !isGuidedView(session) || session.callPressedAt !== null) return null;
+  if (!isCallLineDue(session) || isStepActive(session)) return null;
   const callStep = findStep(session, STEP_IDS.call);
   return { card: createCard(session, { detail: callStep.speech }), voiceLine: callStep, prefersClip: true };
 };
 
 export const getStepPrompt = (session) => {
-  if (!isGuidedView(session) || !isStepPhase(session)) return null;
+  if (!isStepActive(session)) return null;
   const step = getStep(session);
-  return session.stepMs < step.durationMs && { card: createCard(session, step), voiceLine: step, prefersClip: true };
+  return { card: createCard(session, step), voiceLine: step, prefersClip: true };
 };
 
 export const getPlacePhonePrompt = (session) => {
