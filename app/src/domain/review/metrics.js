@@ -1,10 +1,13 @@
 import { ENTRY_TYPES, SEGMENT_KINDS } from '../../config/review/model';
-import { EVENT_TYPES, VENTILATION_MODES } from '../../config/sessionModel';
+import { EVENT_TYPES, VENTILATION_MODES, VIEW_MODES } from '../../config/sessionModel';
 import { isSameRun } from '../rate';
+import { REMINDER_DURATION_MS, ROUND_DURATION_MS } from '../session/rounds';
 import { CPR_KINDS, sumDurations } from './segments';
 import { isShockDecision } from './timeline';
 
 const HANDS_ON_KINDS = [SEGMENT_KINDS.measured, SEGMENT_KINDS.paced];
+const ARREST_KINDS = [...CPR_KINDS, SEGMENT_KINDS.unrecorded];
+const AED_TYPES = [ENTRY_TYPES.aedArrived, ENTRY_TYPES.aedAnalysis, ENTRY_TYPES.shock, ENTRY_TYPES.noShock];
 const NO_PAUSE = { durationMs: 0, isEstimate: false, isOverLimit: false };
 
 const filterByType = (items, type) => items.filter((item) => item.type === type);
@@ -49,7 +52,17 @@ const calculateTimeMetrics = (segments, timeline) => {
   };
 };
 
-const isAedOutcomeMissing = (timeline) => {
+/** A bystander's AED analyzes after every round, whether or not anyone answers the reminder. In the Pro view the team starts each check. */
+const hasUnansweredReminder = (timeline, segments) => {
+  const aedEntries = timeline.filter((entry) => AED_TYPES.includes(entry.type));
+  if (aedEntries.some((entry) => entry.viewMode === VIEW_MODES.pro)) return false;
+  return aedEntries.some((entry, index) => {
+    const gapMs = sumDurations(segments, ARREST_KINDS, { startAt: entry.at, endAt: aedEntries[index + 1]?.at });
+    return gapMs > ROUND_DURATION_MS + REMINDER_DURATION_MS;
+  });
+};
+
+const isDecisionMissing = (timeline) => {
   const analyses = filterByType(timeline, ENTRY_TYPES.aedAnalysis);
   if (analyses.length > 0) return analyses.some((analysis) => !analysis.hasOutcome);
   return timeline.some((entry) => entry.type === ENTRY_TYPES.aedArrived) && !timeline.some(isShockDecision);
@@ -68,7 +81,7 @@ export const calculateMetrics = ({ events, segments, timeline }) => {
     ...calculateTimeMetrics(segments, timeline),
     firstShock: shocks[0] ?? null,
     lastShock: shocks.at(-1) ?? null,
-    isAedOutcomeMissing: isAedOutcomeMissing(timeline),
+    isAedOutcomeMissing: isDecisionMissing(timeline) || hasUnansweredReminder(timeline, segments),
     endsInCycles: endsInCycles(events),
   };
 };

@@ -26,9 +26,8 @@ const isPacedInterval = (event) => event.type === EVENT_TYPES.paced && event.end
 
 /** A stray touch on the pad must not turn the rest of the opening into a pause. */
 const removeStrayTaps = (events) => {
-  const firstInterval = events.find(isPacedInterval);
-  if (!firstInterval) return events;
-  const earlierTaps = events.filter((event) => isCompression(event) && event.at < firstInterval.at);
+  const pacingStartAt = events.find(isPacedInterval)?.at ?? Infinity;
+  const earlierTaps = events.filter((event) => isCompression(event) && event.at < pacingStartAt);
   return earlierTaps.length > MAX_STRAY_TAP_COUNT ? events : events.filter((event) => !earlierTaps.includes(event));
 };
 

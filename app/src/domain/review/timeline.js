@@ -3,6 +3,7 @@ import { VIEW_MODES } from '../../config/sessionModel';
 import { CPR_KINDS, findSegment, sumDurations } from './segments';
 
 const MIN_LISTED_INTERRUPTION_MS = 1000;
+const MIN_FIRST_PROTOCOL_MS = 10000;
 
 const FREQUENT_TYPES = [ENTRY_TYPES.compression, ENTRY_TYPES.paced, ENTRY_TYPES.breathsDone];
 const PAUSE_ENDING_TYPES = [ENTRY_TYPES.resume, ENTRY_TYPES.end, ENTRY_TYPES.unrecordedEnd];
@@ -16,6 +17,13 @@ const listNotableEvents = (events) =>
     .map((event) => (event.isCycle ? { at: event.endAt, type: ENTRY_TYPES.cycleEnd, isEstimate: true } : event))
     .filter((event) => !FREQUENT_TYPES.includes(event.type))
     .sort((first, second) => first.at - second.at);
+
+/** A default that the first run or the user replaces within seconds was never followed. */
+const removeReplacedDefault = (events) => {
+  const [firstProtocol, secondProtocol] = events.filter((event) => event.type === ENTRY_TYPES.protocol);
+  const isReplaced = secondProtocol !== undefined && secondProtocol.at - firstProtocol.at < MIN_FIRST_PROTOCOL_MS;
+  return isReplaced ? events.filter((event) => event !== firstProtocol) : events;
+};
 
 /** Keeps the last of consecutive cycles, with the session's `cycleCount` up to it. */
 const groupCycles = (events) => {
@@ -92,7 +100,8 @@ const isListed = (entry, index, entries) => {
 
 /** Returns the start and each notable one of the effective `events`, with the fields that its description needs. */
 export const buildTimeline = (events, segments) => {
-  const notableEvents = listNotableEvents(events);
+  const keptEvents = removeReplacedDefault(events);
+  const notableEvents = listNotableEvents(keptEvents);
   const groupedEvents = groupCycles(notableEvents);
   const entries = groupedEvents.map((event, index) => {
     const context = { earlierEvents: groupedEvents.slice(0, index), laterEvents: groupedEvents.slice(index + 1), segments };

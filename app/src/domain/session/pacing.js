@@ -1,5 +1,5 @@
 /* While nothing is measured, the app counts beats in place of compressions. `session.pacing` is null whenever it does not. */
-import { EVENT_TYPES, INPUT_MODES, SENSOR_STATUSES } from '../../config/sessionModel';
+import { EVENT_TYPES, SENSOR_STATUSES } from '../../config/sessionModel';
 import { BEAT_INTERVAL_MS } from '../beat';
 import { isTimedDrill } from './drills';
 import { logEvent } from './eventLog';
@@ -12,9 +12,9 @@ export const isPacing = (session) => session.pacing !== null;
 
 const updatePacing = (session, changes) => ({ ...session, pacing: { ...session.pacing, ...changes } });
 
-/** After the first run, a learner's taps or a working sensor would register any compression, so their absence is a real pause. */
+/** After the first run, a learner's taps or a working sensor on the chest would register any compression, so their absence is a pause. */
 const isPacingAnEstimate = (session) => {
-  const hasWorkingSensor = session.inputMode === INPUT_MODES.sensor && session.sensor.status === SENSOR_STATUSES.ok;
+  const hasWorkingSensor = session.sensor.isOnChest && session.sensor.status === SENSOR_STATUSES.ok;
   return !session.hasMeasuredRun || !(session.isPractice || hasWorkingSensor);
 };
 

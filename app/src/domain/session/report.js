@@ -38,8 +38,9 @@ const calculateCounts = (totals, loggedEvents, keptEvents) => {
   };
 };
 
-const calculateRateMetrics = ({ rateSum, ratedCount, inTargetCount }, counts) => {
-  if (ratedCount === 0 || !hasMeasuredFigures(counts)) return { avgRate: null, inTargetPct: null };
+const calculateRateMetrics = ({ totals, hasMeasuredRun }, counts) => {
+  const { rateSum, ratedCount, inTargetCount } = totals;
+  if (!hasMeasuredRun || ratedCount === 0 || !hasMeasuredFigures(counts)) return { avgRate: null, inTargetPct: null };
   return { avgRate: Math.round(rateSum / ratedCount), inTargetPct: Math.round((100 * inTargetCount) / ratedCount) };
 };
 
@@ -74,7 +75,7 @@ export const createSessionReport = (liveSession) => {
     inputMode: getDominantInputMode(session),
     durationSec: getDurationSec(session),
     ...counts,
-    ...calculateRateMetrics(totals, counts),
+    ...calculateRateMetrics(session, counts),
     shocks: totals.shockCount,
     note: sanitizeNote(session.note),
     status: liveSession.status,

@@ -1,8 +1,8 @@
 /** A round is the CPR time between two analyses or, before an AED arrives, between two rescuer swaps. */
 export const ROUND_DURATION_MS = 120000;
+export const REMINDER_DURATION_MS = 30000;
 
 const WARNING_LEAD_MS = 15000;
-const REMINDER_DURATION_MS = 30000;
 const SWAP_PROMPT_DURATION_MS = 12000;
 
 export const getCompletedRoundCount = (session) => Math.floor(session.roundMs / ROUND_DURATION_MS);

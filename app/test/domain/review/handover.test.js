@@ -130,7 +130,7 @@ it('gives only what the record holds if the events are unreadable', () => {
 });
 
 it.each([
-  ['10 min of CPR. One shock, at 09:42.', [elapseTime(360000), analyzeRhythm(12000, recordShock), elapseTime(240000)]],
+  ['8 min of CPR. One shock, at 09:42.', [elapseTime(360000), analyzeRhythm(12000, recordShock), elapseTime(120000)]],
   ['1 min 9 s of CPR. One shock, at 09:36. The AED may have given more.', [analyzeRhythm(9000, recordShock), UNANSWERED_ANALYSIS]],
   ['2 min 28 s of CPR. No shock logged.', [elapseTime(148000)]],
   ['2 min of CPR. AED outcome not recorded.', [PACED_MINUTE, UNANSWERED_ANALYSIS]],

@@ -66,7 +66,7 @@ describe.each([
 
 describe('the longest pause', () => {
   it('can follow the last compression', () => {
-    const { metrics } = reviewEvents([...createCompressions([0, 500]), createEvent('end', 60500)]);
+    const { metrics } = reviewEvents([...createCompressions([0, 500, 1000]), createEvent('end', 61000)]);
 
     expect(metrics.longestPause.durationMs).toBe(60000);
   });
@@ -89,6 +89,18 @@ it.each([
   ['a pulse was found long after a check without a decision', true, [UNANSWERED_ANALYSIS, recordCirculation]],
 ])('reports, if %s, a missing AED outcome: %s', (_description, expected, steps) => {
   const { metrics } = reviewSession([elapseTime(10000), steps], TEAM_OPTIONS);
+
+  expect(metrics.isAedOutcomeMissing).toBe(expected);
+});
+
+it.each([
+  ['150 s of CPR', false, [elapseTime(150000)], {}],
+  ['151 s of CPR', true, [elapseTime(151000)], {}],
+  ['151 s that were not recorded', true, [skipTime(151000)], {}],
+  ['151 s of circulation', false, [recordCirculation, elapseTime(151000)], {}],
+  ['151 s in the Pro view', false, [elapseTime(151000)], TEAM_OPTIONS],
+])('reports, after a decision and %s, a missing AED outcome: %s', (_description, expected, steps, options) => {
+  const { metrics } = reviewSession([analyzeRhythm(8000, recordNoShock), steps], options);
 
   expect(metrics.isAedOutcomeMissing).toBe(expected);
 });

@@ -14,6 +14,7 @@ it.each([
     [createRun(1000, 1), createPacedEvent(14000, 20000), createEvent('end', 20000)],
     ['opening 14000', 'paced 20000'],
   ],
+  ['keeps an opening that is never paced through a stray tap', [createRun(1000, 1), createEvent('end', 12000)], ['opening 12000']],
   [
     'calls an interruption unrecorded',
     [createRun(0, 3), createEvent('interruption', 1000, 64000), createRun(65000, 3)],
@@ -38,7 +39,7 @@ it.each([
   [10499, false],
   [10500, true],
 ])('marks a pause of %i ms as over the limit: %s', (durationMs, expected) => {
-  const [pause] = buildSegments(createCompressions([0, durationMs]));
+  const [pause] = buildSegments([...createRun(0, 1), ...createRun(durationMs, 3)]);
 
   expect(pause.isOverLimit).toBe(expected);
 });

@@ -77,9 +77,15 @@ it.each([
     [recordMissedShock, undoLastDecision, elapseTime(3000), recordMissedShock],
     ['0:03 Shock 1, logged late, time not recorded'],
   ],
-  ['a change of age group with its ratio', [applyRule(setAgeGroup, 'child')], ['0:00 Changed to child, 15:2']],
-  ['a change of rescuers', [applyRule(setRatio, { rescuers: 1 })], ['0:00 Changed to one rescuer']],
-  ['a change to hands-only', [applyRule(setRatio, { ventilationMode: 'handsOnly' })], ['0:00 Changed to hands-only']],
+  ['a change of age group with its ratio', [addCompressions(10, 1000), applyRule(setAgeGroup, 'child')], ['0:10 Changed to child, 15:2']],
+  ['a change of rescuers', [elapseTime(10000), applyRule(setRatio, { rescuers: 1 })], ['0:10 Changed to one rescuer']],
+  ['a change to hands-only', [elapseTime(10000), applyRule(setRatio, { ventilationMode: 'handsOnly' })], ['0:10 Changed to hands-only']],
 ])('lists %s', (_description, steps, expectedRows) => {
   expect(listInnerRows(reviewSession(steps, TEAM_OPTIONS))).toEqual(expectedRows);
+});
+
+it('starts at 30:2 if a run replaces the hands-only default within 10 s', () => {
+  const { timeline } = reviewSession([elapseTime(15000), addCompressions(3)]);
+
+  expect(timeline.map(describeEntry)).toMatchObject([{ label: 'CPR started', detail: '30:2' }, { label: 'CPR ended' }]);
 });

@@ -1,4 +1,5 @@
 import { registerTouch } from '../../../src/domain/session/activity';
+import { closeAedGuide, startAnalysis } from '../../../src/domain/session/aedGuide';
 import { setInputMode } from '../../../src/domain/session/input';
 import { endAtLastObservation, endSession, shouldDiscardSession } from '../../../src/domain/session/lifecycle';
 import { pauseSession } from '../../../src/domain/session/pause';
@@ -24,6 +25,12 @@ it.each([
   ['35 s among more measured compressions', [addCompressions(100), elapseTime(35000)], {}, 57],
   ['35 s after a run in practice', [addCompressions(100), elapseTime(35000)], { isPractice: true }, 0],
   ['35 s after a run with a working sensor', [addCompressions(100), elapseTime(35000)], { inputMode: 'sensor' }, 0],
+  [
+    '35 s after the phone was lifted for an analysis',
+    [addCompressions(100), startAnalysis, closeAedGuide, elapseTime(35000)],
+    { inputMode: 'sensor' },
+    57,
+  ],
   ['35 s before any run in practice', [elapseTime(35000)], { isPractice: true }, 65],
 ])('estimates a paced stretch of %s', (_description, steps, options, expectedCount) => {
   expect(buildRecord(steps, { ...HANDS_ONLY_PRO, ...options }).estimatedCompressions).toBe(expectedCount);
@@ -31,6 +38,10 @@ it.each([
 
 it('has no rate for three quick taps in five paced minutes', () => {
   expect(buildRecord([addCompressions(3, 300), elapseTime(300000)])).toMatchObject({ avgRate: null, inTargetPct: null });
+});
+
+it('has no rate for two stray taps during the opening', () => {
+  expect(buildRecord([addCompressions(2, 300), elapseTime(11000)])).toMatchObject({ avgRate: null, inTargetPct: null });
 });
 
 it('has the rate of the measured compressions', () => {
