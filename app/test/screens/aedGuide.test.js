@@ -26,6 +26,14 @@ describe('the first steps', () => {
     expect(listSpokenLines(device).at(-1)).toBe('Switch the AED on, and follow its voice.');
   });
 
+  it('show when to stand clear even during the opening', async () => {
+    await launchSession();
+
+    await pressButtons('AED arrived', 'Next', 'Next');
+
+    expect(screen.getByText(/Stand clear when the AED says so/)).toBeOnTheScreen();
+  });
+
   it('can be swiped', async () => {
     await launchSession();
     await pressButton('AED arrived');

@@ -20,8 +20,10 @@ export const getAedStepPrompt = (session) => {
   return { voiceLine: isSensorMode(session) ? PROMPTS.handsOffWithSensor : PROMPTS.handsOff };
 };
 
-export const getAwaitAnalysisPrompt = (session) =>
-  isGuideSpoken(session) && session.aedGuide.stepId === AED_STEP_IDS.pads && { voiceLine: PROMPTS.awaitAnalysis, prefersClip: true };
+export const getAwaitAnalysisPrompt = (session) => {
+  if (session.aedGuide?.stepId !== AED_STEP_IDS.pads) return null;
+  return isGuideSpoken(session) ? { voiceLine: PROMPTS.awaitAnalysis, prefersClip: true } : {};
+};
 
 export const getAwaitRestartPrompt = (session) => {
   const { stepId, stepMs } = session.aedGuide;
