@@ -11,7 +11,7 @@ import { addCheckpointListener } from './live/checkpointListener';
 import { addInputListeners } from './live/inputListeners';
 import { liveReducer } from './live/liveSlice';
 import { addMetronomeListeners } from './live/metronomeListeners';
-import { addUnattendedSessionListener } from './live/unattendedSessionListener';
+import { addUnattendedSessionListeners } from './live/unattendedSessionListeners';
 import { addVoiceListeners } from './live/voiceListeners';
 import { addSettingsListeners } from './settingsListeners';
 import { settingsChangesReducer, settingsReducer } from './settingsSlice';
@@ -22,7 +22,7 @@ const LISTENER_GROUPS = [
   addMetronomeListeners,
   addInputListeners,
   addCheckpointListener,
-  addUnattendedSessionListener,
+  addUnattendedSessionListeners,
   addSettingsListeners,
   addBackupListeners,
 ];

@@ -11,9 +11,9 @@ test('AED Guide', async ({ app, page }) => {
     await app.press('Next');
   }
   await app.capture('aed-4-stand-clear');
-  await page.clock.runFor(5000);
+  await page.clock.runFor(5500);
   await app.capture('aed-5-analyze');
-  await page.clock.runFor(5000);
+  await page.clock.runFor(5500);
   await app.capture('aed-6-shock');
   await app.press('Shock delivered');
   await app.tapAtRate(4);

@@ -7,7 +7,7 @@ import { selectSettings } from '../settingsSlice';
 import { liveActions, selectIsSessionInProgress, selectLiveSession } from './liveSlice';
 import { discardSession } from './saveThunks';
 
-export const selectGuideline = (state) => selectSettings(state).guideline ?? getCountryGuideline(selectResolvedCountry(state).country);
+const selectGuideline = (state) => selectSettings(state).guideline ?? getCountryGuideline(selectResolvedCountry(state).country);
 
 /**
  * `setup` holds `ageGroup`, `rescuers` and `isPractice`, and for a practice also `drill` and `inputMode`.
