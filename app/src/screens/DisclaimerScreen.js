@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import CallButton from '../components/call/CallButton';
 import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
+import IconPoint from '../components/common/IconPoint';
 import IconTile from '../components/common/IconTile';
 import Illustration from '../components/common/Illustration';
 import Logo from '../components/common/Logo';
@@ -11,7 +12,6 @@ import ScreenFooter from '../components/common/ScreenFooter';
 import ScreenFrame from '../components/common/ScreenFrame';
 import SuggestionNotice from '../components/country/SuggestionNotice';
 import { DISCLAIMER_POINTS } from '../config/disclaimer';
-import { SPACING } from '../config/theme';
 import { useIsCompact } from '../hooks/useLayout';
 import { selectSuggestion } from '../store/countrySlice';
 import { acknowledgeDisclaimer } from '../store/launchThunks';
@@ -31,15 +31,7 @@ const DisclaimerScreen = () => {
           Before you start
         </AppText>
         {DISCLAIMER_POINTS.map(({ icon, title, text }) => (
-          <View key={title} accessible style={styles.point}>
-            <IconTile name={icon} />
-            <View style={styles.pointText}>
-              <AppText variant="label">{title}</AppText>
-              <AppText variant="secondary" color="textMuted">
-                {text}
-              </AppText>
-            </View>
-          </View>
+          <IconPoint key={title} icon={<IconTile name={icon} />} title={title} text={text} />
         ))}
       </ScreenBody>
       <ScreenFooter>
@@ -53,8 +45,6 @@ const DisclaimerScreen = () => {
 
 const styles = StyleSheet.create({
   compactIllustration: { width: 230 },
-  point: { flexDirection: 'row', gap: SPACING.md },
-  pointText: { flex: 1 },
 });
 
 export default DisclaimerScreen;
