@@ -1,6 +1,7 @@
 /* The actions of a simulated rescuer. A step takes a live session, applies the app's rules to it, and returns the next one. */
 import { requireAppModule } from '../requireAppModule.js';
 
+const { getCycleTarget } = requireAppModule('config/protocols');
 const { closeAedGuide, openAedGuide, registerAed, startAnalysis } = requireAppModule('domain/session/aedGuide');
 const { confirmBreaths, isInBreathBreak } = requireAppModule('domain/session/breaths');
 const { recordCirculation, recordNoShock, recordRearrest, recordShock } = requireAppModule('domain/session/decisions');
@@ -9,7 +10,6 @@ const { endAtLastObservation } = requireAppModule('domain/session/lifecycle');
 const { setRatio } = requireAppModule('domain/session/options');
 const { pauseSession, resumeSession } = requireAppModule('domain/session/pause');
 const { isInProgress } = requireAppModule('domain/session/phase');
-const { getProtocol } = requireAppModule('domain/session/protocol');
 const { isSensorMode } = requireAppModule('domain/session/sensor');
 const { advanceSession } = requireAppModule('domain/session/time');
 
@@ -56,7 +56,7 @@ const giveBreathsIfPrompted = (session) =>
   isInBreathBreak(session) ? applySteps(session, [elapseTime(BREATHS_DURATION_MS), confirmBreaths]) : session;
 
 const performCycle = (ratePerMinute) => (session) => {
-  const { cycleTarget } = getProtocol(session);
+  const cycleTarget = getCycleTarget(session);
   return applySteps(session, [performCompressions(cycleTarget, ratePerMinute), giveBreathsIfPrompted]);
 };
 

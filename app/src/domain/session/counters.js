@@ -1,7 +1,8 @@
+import { getCycleTarget } from '../../config/protocols';
 import { isSameRun } from '../rate';
 import { isInBreathBreak, isInMeasuredBreak } from './breaths';
 import { isPacing } from './pacing';
-import { getProtocol, hasBreathCycles, isGuidedView } from './protocol';
+import { hasBreathCycles, isGuidedView } from './protocol';
 import { addEventToTotals } from './totals';
 
 /** Returns true while the app paces and the last tap is more than 2 s old. */
@@ -31,6 +32,6 @@ const getPacedCounts = (session) => {
 export const getCounters = (session) => {
   const keepsMeasuredCounts = isGuidedView(session) && session.hasMeasuredRun;
   const counts = isFollowingBeat(session) && !keepsMeasuredCounts ? getPacedCounts(session) : getMeasuredCounts(session);
-  const target = getProtocol(session).cycleTarget;
+  const target = getCycleTarget(session);
   return { ...counts, target, count: Math.min(counts.count, target), cycleNumber: hasBreathCycles(session) ? counts.cycleNumber : null };
 };

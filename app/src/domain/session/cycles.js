@@ -1,17 +1,18 @@
+import { getCycleTarget } from '../../config/protocols';
 import { EVENT_TYPES, PHASES } from '../../config/sessionModel';
 import { addCompressionToMeasuredBreak, endPacedBreakIfDue, isInMeasuredBreak, startBreathBreak } from './breaths';
 import { logEvent } from './eventLog';
 import { addPacedBeat, closePacedStretch, isPacing, markPacedCycleComplete, startPacingIfDue } from './pacing';
 import { isActive } from './phase';
-import { getProtocol, hasBreathCycles } from './protocol';
+import { hasBreathCycles } from './protocol';
 
 /** Without breaths in cycles, the count starts again at 1 after the target. */
-const incrementCount = (session, count) => (hasBreathCycles(session) ? count + 1 : (count % getProtocol(session).cycleTarget) + 1);
+const incrementCount = (session, count) => (hasBreathCycles(session) ? count + 1 : (count % getCycleTarget(session)) + 1);
 
 /** Returns the number of pushes before the next breath break, or Infinity if there are no breaks. */
 export const getRemainingPushCount = (session) => {
   if (!hasBreathCycles(session)) return Infinity;
-  return getProtocol(session).cycleTarget - (isPacing(session) ? session.pacing.count : session.cycleCompressions);
+  return getCycleTarget(session) - (isPacing(session) ? session.pacing.count : session.cycleCompressions);
 };
 
 const completeMeasuredCycle = (session) => {
@@ -28,7 +29,7 @@ const completePacedCycle = (session) => {
 /** Starts a breath break if the measured or the paced count is at or past the target. */
 export const completeCycleIfDue = (session) => {
   if (session.phase !== PHASES.compressions || !hasBreathCycles(session)) return session;
-  if (session.cycleCompressions >= getProtocol(session).cycleTarget) return completeMeasuredCycle(session);
+  if (session.cycleCompressions >= getCycleTarget(session)) return completeMeasuredCycle(session);
   return getRemainingPushCount(session) <= 0 ? completePacedCycle(session) : session;
 };
 

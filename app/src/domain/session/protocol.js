@@ -1,18 +1,11 @@
-import { getCycleTarget, PRACTICE_CALL_STEP, PROTOCOLS, STEP_IDS } from '../../config/protocols';
-import { AGE_GROUPS, EVENT_TYPES, GUIDELINES, PHASES, VENTILATION_MODES, VIEW_MODES } from '../../config/sessionModel';
+import { PROTOCOLS } from '../../config/protocols';
+import { AGE_GROUPS, EVENT_TYPES, PHASES, VENTILATION_MODES, VIEW_MODES } from '../../config/sessionModel';
 import { isTimedDrill } from './drills';
 import { logEvent } from './eventLog';
 
 export const isGuidedView = (session) => session.viewMode === VIEW_MODES.guided;
 
-/** Returns the protocol of the age group, with the session's own `steps` and `cycleTarget`. */
-export const getProtocol = (session) => {
-  const protocol = PROTOCOLS[session.ageGroup];
-  const steps = protocol.steps
-    .filter((step) => step.id !== STEP_IDS.openingBreaths || session.guideline === GUIDELINES.erc)
-    .map((step) => (step.id === STEP_IDS.call && session.isPractice ? PRACTICE_CALL_STEP : step));
-  return { ...protocol, steps, cycleTarget: getCycleTarget(session) };
-};
+export const getProtocol = (session) => PROTOCOLS[session.ageGroup];
 
 /** The guidelines advise hands-only CPR for an untrained rescuer who is alone with an adult. A measured run suggests training or help. */
 const isHandsOnlyByDefault = (session) => {

@@ -1,12 +1,19 @@
 /* The steps of the guided view. The opening ends at the push step. An earlier step can be shown again later, while CPR continues. */
-import { OPENING_BREATHS, STEP_IDS } from '../../config/protocols';
-import { PHASES } from '../../config/sessionModel';
+import { OPENING_BREATHS, PRACTICE_CALL_STEP, STEP_IDS } from '../../config/protocols';
+import { GUIDELINES, PHASES } from '../../config/sessionModel';
 import { getMaxClipDurationMs } from '../../config/voiceLines';
 import { hasNotice, NOTICES, showNotice } from './notices';
 import { enterPhase } from './phase';
 import { getProtocol, isGuidedView } from './protocol';
 
-export const findStep = (session, stepId) => getProtocol(session).steps.find((step) => step.id === stepId);
+const listSteps = (session) => {
+  const { steps } = getProtocol(session);
+  return steps
+    .filter((step) => step.id !== STEP_IDS.openingBreaths || session.guideline === GUIDELINES.erc)
+    .map((step) => (step.id === STEP_IDS.call && session.isPractice ? PRACTICE_CALL_STEP : step));
+};
+
+export const findStep = (session, stepId) => listSteps(session).find((step) => step.id === stepId);
 
 export const getStep = (session) => findStep(session, session.stepId);
 
@@ -28,7 +35,7 @@ const isStepNeeded = (session, step) => {
 
 /** Returns the steps after the current one if `direction` is 1, or those before it, nearest first, if it is -1. */
 const listAdjacentSteps = (session, direction) => {
-  const { steps } = getProtocol(session);
+  const steps = listSteps(session);
   const orderedSteps = direction > 0 ? steps : steps.toReversed();
   const stepIndex = orderedSteps.findIndex((step) => step.id === session.stepId);
   return orderedSteps.slice(stepIndex + 1).filter((step) => isStepNeeded(session, step));
