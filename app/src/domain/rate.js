@@ -5,6 +5,9 @@ export const TARGET_RATE = { min: 100, max: 120 };
 /** A longer interval between two compressions is an interruption. */
 const MAX_COMPRESSION_INTERVAL_MS = 2000;
 
+/** Fewer consecutive compressions can be stray touches, which never change the guidance. */
+export const MIN_RUN_LENGTH = 3;
+
 const RATE_WINDOW_SIZE = 5;
 const MS_PER_MINUTE = 60000;
 

@@ -1,10 +1,8 @@
 /* Release 1.0.0 stored each beat of "Count for me" as a compression without a rate, and counted it in `estimatedCompressions`. */
 import { EVENT_TYPES } from '../../config/sessionModel';
+import { countPacedBeats } from '../session/pacing';
 
-const hasCountedBeats = (record, events) => {
-  const pacedEvents = events.filter((event) => event.type === EVENT_TYPES.paced);
-  return record.estimatedCompressions > pacedEvents.reduce((sum, event) => sum + event.value, 0);
-};
+const hasCountedBeats = (record, events) => record.estimatedCompressions > countPacedBeats(events);
 
 /** The first compression of a measured run has no rate either, but the one after it does. */
 const findCountedBeats = (events) => {

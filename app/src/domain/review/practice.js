@@ -1,6 +1,8 @@
 /* A practice gets at most two findings: one on the rate, and one on the pauses. */
 import { FINDING_IDS } from '../../config/review/model';
-import { TARGET_RATE } from '../rate';
+import { PACES } from '../../config/sessionModel';
+import { findLastPractice } from '../historyList';
+import { classifyRate, TARGET_RATE } from '../rate';
 import { hasComparableRate } from '../recordCounts';
 import { listRatedCompressions } from './rateChart';
 
@@ -22,8 +24,8 @@ const findFading = (rates) => {
 
 const classifyDistribution = (rates) => {
   const getPercentage = (count) => Math.round((100 * count) / rates.length);
-  const fastRates = rates.filter((rate) => rate > TARGET_RATE.max);
-  const slowRates = rates.filter((rate) => rate < TARGET_RATE.min);
+  const fastRates = rates.filter((rate) => classifyRate(rate) === PACES.fast);
+  const slowRates = rates.filter((rate) => classifyRate(rate) === PACES.slow);
   const offTargetCount = fastRates.length + slowRates.length;
   const fastPct = getPercentage(fastRates.length);
   const slowPct = getPercentage(slowRates.length);
@@ -53,8 +55,7 @@ export const listPracticeFindings = (review) => {
 
 /** Returns the latest practice with a comparable rate among those `records` that started before `record`, or null. */
 export const findPreviousPractice = (records, record) => {
-  const getStartMs = ({ startedAt }) => Date.parse(startedAt);
-  return records
-    .filter((candidate) => candidate.isPractice && hasComparableRate(candidate) && getStartMs(candidate) < getStartMs(record))
-    .reduce((latest, candidate) => (latest === null || getStartMs(candidate) > getStartMs(latest) ? candidate : latest), null);
+  const startMs = Date.parse(record.startedAt);
+  const candidates = records.filter((candidate) => hasComparableRate(candidate) && Date.parse(candidate.startedAt) < startMs);
+  return findLastPractice(candidates);
 };

@@ -1,7 +1,7 @@
 /* Cuts a session into consecutive segments. The metrics, the chart's strip and each time off the chest are read from them. */
 import { SEGMENT_KINDS } from '../../config/review/model';
 import { EVENT_TYPES } from '../../config/sessionModel';
-import { isSameRun } from '../rate';
+import { isSameRun, MIN_RUN_LENGTH } from '../rate';
 import { HANDS_OFF_LIMIT_MS } from '../session/aedGuide';
 
 /**
@@ -19,8 +19,6 @@ const { opening, measured, paced, pause, circulation, unrecorded } = SEGMENT_KIN
 /** The time that the app observed, and in which nobody had reported circulation. */
 export const CPR_KINDS = [opening, measured, paced, pause];
 
-const MAX_STRAY_TAP_COUNT = 2;
-
 const isCompression = (event) => event.type === EVENT_TYPES.compression;
 const isPacedInterval = (event) => event.type === EVENT_TYPES.paced && event.endAt > event.at;
 
@@ -28,7 +26,7 @@ const isPacedInterval = (event) => event.type === EVENT_TYPES.paced && event.end
 const removeStrayTaps = (events) => {
   const pacingStartAt = events.find(isPacedInterval)?.at ?? Infinity;
   const earlierTaps = events.filter((event) => isCompression(event) && event.at < pacingStartAt);
-  return earlierTaps.length > MAX_STRAY_TAP_COUNT ? events : events.filter((event) => !earlierTaps.includes(event));
+  return earlierTaps.length >= MIN_RUN_LENGTH ? events : events.filter((event) => !earlierTaps.includes(event));
 };
 
 const createHandsOnSpan = (event) => (isCompression(event) ? { kind: measured, endAt: event.at } : { kind: paced, endAt: event.endAt });

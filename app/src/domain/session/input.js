@@ -1,5 +1,5 @@
 import { AGE_GROUPS, EVENT_TYPES, INPUT_MODES, PHASES, SENSOR_STATUSES } from '../../config/sessionModel';
-import { isSameRun } from '../rate';
+import { isSameRun, MIN_RUN_LENGTH } from '../rate';
 import { registerActivity } from './activity';
 import { endBreathBreak, isInPacedBreak } from './breaths';
 import { addCompressionToCycle } from './cycles';
@@ -11,9 +11,6 @@ import { logProtocolChange } from './protocol';
 import { sensorSchema } from './schema';
 import { isSensorMode, registerSensorCompression } from './sensor';
 import { skipSteps } from './steps';
-
-/** Fewer consecutive compressions can be stray touches, which never change the guidance. */
-const RUN_LENGTH = 3;
 
 export const isInputModeAllowed = (ageGroup, inputMode) => !(ageGroup === AGE_GROUPS.infant && inputMode === INPUT_MODES.sensor);
 
@@ -35,7 +32,7 @@ const addCompressionToRun = (session, at) => {
   const { run, totals } = session;
   const nextRun = isSameRun(totals.lastCompressionMs, at) ? { ...run, length: run.length + 1 } : { length: 1, startAt: at };
   const extendedSession = { ...session, run: nextRun };
-  return nextRun.length === RUN_LENGTH ? confirmRun(extendedSession) : extendedSession;
+  return nextRun.length === MIN_RUN_LENGTH ? confirmRun(extendedSession) : extendedSession;
 };
 
 const logCompression = (session, at) => {

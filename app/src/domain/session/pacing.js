@@ -10,6 +10,10 @@ export const INITIAL_PACING = { count: 0, stretchAt: null, interval: null };
 
 export const isPacing = (session) => session.pacing !== null;
 
+export const isPacedEvent = (event) => event.type === EVENT_TYPES.paced;
+
+export const countPacedBeats = (events) => events.filter(isPacedEvent).reduce((sum, event) => sum + event.value, 0);
+
 const updatePacing = (session, changes) => ({ ...session, pacing: { ...session.pacing, ...changes } });
 
 /** After the first run, a learner's taps or a working sensor on the chest would register any compression, so their absence is a pause. */

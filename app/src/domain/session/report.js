@@ -4,12 +4,10 @@ import { sanitizeNote } from '../note';
 import { hasMeasuredFigures } from '../recordCounts';
 import { listEvents } from './eventLog';
 import { endAtLastObservation, getDurationSec } from './lifecycle';
-import { trimPacedInterval } from './pacing';
+import { countPacedBeats, isPacedEvent, trimPacedInterval } from './pacing';
 
 const MAX_SHORT_STRETCH_MS = 30000;
 
-const isPacedEvent = (event) => event.type === EVENT_TYPES.paced;
-const countPacedBeats = (events) => events.filter(isPacedEvent).reduce((sum, event) => sum + event.value, 0);
 const countPacedCycles = (events) => events.filter((event) => isPacedEvent(event) && event.isCycle).length;
 
 /** An unattended session ends at an earlier offset than its last events. */
