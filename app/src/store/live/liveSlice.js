@@ -122,6 +122,7 @@ export const liveActions = liveSlice.actions;
 
 export const selectLiveSession = (state) => state.live.session;
 export const selectIsSessionInProgress = (state) => isInProgress(state.live.session);
+export const selectEndedSession = (state) => (selectIsSessionInProgress(state) ? null : selectLiveSession(state));
 export const selectReturnRouteName = (state) => state.live.returnRouteName;
 export const selectInterruptedSession = (state) => state.live.interruptedSession;
 export const selectIsAudioFailing = (state) => state.live.isAudioFailing;

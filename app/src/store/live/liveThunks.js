@@ -4,7 +4,7 @@ import { createSession, shouldDiscardSession } from '../../domain/session/lifecy
 import { selectLastCallPressMs } from '../callSlice';
 import { selectResolvedCountry } from '../countrySlice';
 import { selectSettings } from '../settingsSlice';
-import { liveActions, selectIsSessionInProgress, selectLiveSession } from './liveSlice';
+import { liveActions, selectEndedSession, selectIsSessionInProgress, selectLiveSession } from './liveSlice';
 import { discardSession } from './saveThunks';
 
 const selectGuideline = (state) => selectSettings(state).guideline ?? getCountryGuideline(selectResolvedCountry(state).country);
@@ -42,7 +42,7 @@ export const endLiveSession = () => (dispatch, getState) => {
 
 /** Continues the ended session on the Summary, in the same record. */
 export const reopenLiveSession = () => (dispatch, getState) => {
-  const session = selectLiveSession(getState());
-  if (session === null || selectIsSessionInProgress(getState())) return;
+  const session = selectEndedSession(getState());
+  if (session === null) return;
   dispatch(liveActions.loadSession(reopenSession(session, Date.now())));
 };

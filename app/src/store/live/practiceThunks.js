@@ -1,11 +1,11 @@
-import { selectIsSessionInProgress, selectLiveSession } from './liveSlice';
+import { selectEndedSession } from './liveSlice';
 import { startSession } from './liveThunks';
 import { saveSessionInBackground } from './saveThunks';
 
 /** Saves the practice on the Summary, and starts another with the same setup. A double tap starts one. */
 export const saveAndRepeatPractice = () => (dispatch, getState) => {
-  const session = selectLiveSession(getState());
-  if (session === null || selectIsSessionInProgress(getState())) return;
+  const session = selectEndedSession(getState());
+  if (session === null) return;
 
   const { ageGroup, rescuers, isPractice, drill, inputMode } = session;
   dispatch(saveSessionInBackground(session));

@@ -1,8 +1,7 @@
 import { getWallClockOffsetMs, isStale } from '../../domain/session/interruption';
-import { isInProgress } from '../../domain/session/phase';
 import { setForeground } from '../lifecycleSlice';
 import { createChangeListener } from '../listenerOptions';
-import { selectLiveSession } from './liveSlice';
+import { selectEndedSession, selectLiveSession } from './liveSlice';
 import { saveSessionInBackground } from './saveThunks';
 
 const selectUnattendedSession = (state) => {
@@ -10,8 +9,7 @@ const selectUnattendedSession = (state) => {
   return session?.isUnattended ? session : null;
 };
 
-const hasEndedLongAgo = (session) =>
-  session !== null && !isInProgress(session) && isStale(session, getWallClockOffsetMs(session, Date.now()));
+const hasEndedLongAgo = (session) => isStale(session, getWallClockOffsetMs(session, Date.now()));
 
 /** Saves a session that was left running, or left on its Summary. Whoever opens the app next needs Start CPR. */
 export const addUnattendedSessionListeners = (startListening) => {
@@ -24,8 +22,8 @@ export const addUnattendedSessionListeners = (startListening) => {
   startListening({
     actionCreator: setForeground,
     effect: ({ payload: isForeground }, { dispatch, getState }) => {
-      const session = selectLiveSession(getState());
-      if (isForeground && hasEndedLongAgo(session)) dispatch(saveSessionInBackground(session));
+      const session = selectEndedSession(getState());
+      if (isForeground && session !== null && hasEndedLongAgo(session)) dispatch(saveSessionInBackground(session));
     },
   });
 };
