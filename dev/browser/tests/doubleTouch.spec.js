@@ -142,6 +142,16 @@ test.describe('in a session', () => {
     });
   }
 
+  test('"AED arrived" twice in the Pro view does not start a rhythm check', async ({ app }) => {
+    await app.press('Options');
+    await app.press('Pro view', 'radio');
+    await app.press('Done');
+
+    await touchTwice(app, 'AED arrived', { secondName: 'Rhythm check' });
+
+    await expect(app.getControl('Shock delivered')).toBeHidden();
+  });
+
   test('Resume twice does not pause again', async ({ app }) => {
     await app.press('Pause');
 

@@ -12,17 +12,10 @@ const RhythmCheckButton = () => {
   const isOverdue = useIsPromptActive(PROMPT_IDS.analysisDue);
   const variant = isCharging || isRoundEnding || isOverdue ? 'aed' : 'inverse';
 
-  // The keys make these two controls, so that a double tap on the first does not start a check.
   return hasAed ? (
-    <ActionButton
-      key="check"
-      label="Rhythm check"
-      icon="activity"
-      variant={variant}
-      onPress={() => dispatch(liveActions.startAnalysis())}
-    />
+    <ActionButton label="Rhythm check" icon="activity" variant={variant} onPress={() => dispatch(liveActions.startAnalysis())} />
   ) : (
-    <ActionButton key="arrival" label="AED arrived" icon="zap" variant="inverse" onPress={() => dispatch(liveActions.registerAed())} />
+    <ActionButton label="AED arrived" icon="zap" variant="inverse" onPress={() => dispatch(liveActions.registerAed())} />
   );
 };
 
