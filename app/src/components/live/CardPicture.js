@@ -21,7 +21,7 @@ const fitPicture = (frame) => {
 };
 
 /**
- * A full-width picture that gives up height to the text below it.
+ * A full-width picture whose height shrinks as the text below it grows.
  * In a push picture the rescuer moves with the beat, on the native driver and without a render.
  */
 const CardPicture = ({ name, style }) => {
